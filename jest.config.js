@@ -1,0 +1,41 @@
+/** Packages that are published as ES modules or JSX, and so need Babel. */
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@shopify',
+  'standard-navigation',
+];
+
+function createScreenProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
+    testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: [
+      '@shopify/react-native-skia/jestSetup.js',
+      'react-native-gesture-handler/jestSetup.js',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpScreens.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    modulePathIgnorePatterns: ['<rootDir>/build'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+      // Each global lookup crosses Jest's sandbox boundary, which makes geometry several times slower.
+      sandboxInjectedGlobals: ['Math'],
+      modulePathIgnorePatterns: ['<rootDir>/build'],
+    },
+    createScreenProject('ios'),
+    createScreenProject('android'),
+  ],
+};
