@@ -1,0 +1,3 @@
+readings:
+  - { text: ハイ, stage: elementary }
+radical: { form: 亻, name: にんべん, strokeCount: 2, number: 9 }

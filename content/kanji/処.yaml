@@ -1,0 +1,3 @@
+readings:
+  - { text: ショ, stage: elementary }
+radical: { form: 几, name: つくえ, strokeCount: 2, number: 16 }

@@ -1,0 +1,3 @@
+readings:
+  - { text: コウ, stage: elementary }
+radical: { form: 口, name: くち, strokeCount: 3, number: 30 }

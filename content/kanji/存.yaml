@@ -1,0 +1,4 @@
+readings:
+  - { text: ソン, stage: elementary }
+  - { text: ゾン, stage: elementary }
+radical: { form: 子, name: こ, strokeCount: 3, number: 39 }

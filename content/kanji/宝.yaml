@@ -1,0 +1,4 @@
+readings:
+  - { text: ホウ, stage: elementary }
+  - { text: たから, stage: elementary }
+radical: { form: 宀, name: うかんむり, strokeCount: 3, number: 40 }

@@ -1,0 +1,3 @@
+readings:
+  - { text: セン, stage: elementary }
+radical: { form: 宀, name: うかんむり, strokeCount: 3, number: 40 }

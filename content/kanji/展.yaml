@@ -1,0 +1,3 @@
+readings:
+  - { text: テン, stage: elementary }
+radical: { form: 尸, name: しかばね, strokeCount: 3, number: 44 }

@@ -1,0 +1,3 @@
+readings:
+  - { text: チョウ, stage: elementary }
+radical: { form: 广, name: まだれ, strokeCount: 3, number: 53 }

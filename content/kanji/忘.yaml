@@ -1,0 +1,4 @@
+readings:
+  - { text: ボウ, stage: juniorHigh }
+  - { text: わす.れる, stage: elementary }
+radical: { form: 心, name: こころ, strokeCount: 4, number: 61 }

@@ -1,0 +1,3 @@
+readings:
+  - { text: オン, stage: elementary }
+radical: { form: 心, name: こころ, strokeCount: 4, number: 61 }

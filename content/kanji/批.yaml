@@ -1,0 +1,3 @@
+readings:
+  - { text: ヒ, stage: elementary }
+radical: { form: 扌, name: てへん, strokeCount: 3, number: 64 }

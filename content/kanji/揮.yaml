@@ -1,0 +1,3 @@
+readings:
+  - { text: キ, stage: elementary }
+radical: { form: 扌, name: てへん, strokeCount: 3, number: 64 }

@@ -1,0 +1,3 @@
+readings:
+  - { text: ボウ, stage: elementary }
+radical: { form: 木, name: きへん, strokeCount: 4, number: 75 }

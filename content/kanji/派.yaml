@@ -1,0 +1,3 @@
+readings:
+  - { text: ハ, stage: elementary }
+radical: { form: 氵, name: さんずい, strokeCount: 3, number: 85 }

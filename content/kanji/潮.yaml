@@ -1,0 +1,4 @@
+readings:
+  - { text: チョウ, stage: elementary }
+  - { text: しお, stage: elementary }
+radical: { form: 氵, name: さんずい, strokeCount: 3, number: 85 }

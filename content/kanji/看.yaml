@@ -1,0 +1,3 @@
+readings:
+  - { text: カン, stage: elementary }
+radical: { form: 目, name: め, strokeCount: 5, number: 109 }

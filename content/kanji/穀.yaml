@@ -1,0 +1,3 @@
+readings:
+  - { text: コク, stage: elementary }
+radical: { form: 禾, name: のぎへん, strokeCount: 5, number: 115 }

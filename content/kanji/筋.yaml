@@ -1,0 +1,4 @@
+readings:
+  - { text: キン, stage: elementary }
+  - { text: すじ, stage: elementary }
+radical: { form: 竹, name: たけかんむり, strokeCount: 6, number: 118 }

@@ -1,0 +1,3 @@
+readings:
+  - { text: カン, stage: elementary }
+radical: { form: 竹, name: たけかんむり, strokeCount: 6, number: 118 }

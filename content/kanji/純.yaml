@@ -1,0 +1,3 @@
+readings:
+  - { text: ジュン, stage: elementary }
+radical: { form: 糸, name: いとへん, strokeCount: 6, number: 120 }

@@ -1,0 +1,3 @@
+readings:
+  - { text: ハイ, stage: elementary }
+radical: { form: 月, name: にくづき, strokeCount: 4, number: 130 }

@@ -1,0 +1,3 @@
+readings:
+  - { text: ゾウ, stage: elementary }
+radical: { form: 月, name: にくづき, strokeCount: 4, number: 130 }

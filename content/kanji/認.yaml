@@ -1,0 +1,4 @@
+readings:
+  - { text: ニン, stage: juniorHigh }
+  - { text: みと.める, stage: elementary }
+radical: { form: 言, name: ごんべん, strokeCount: 7, number: 149 }

@@ -1,0 +1,4 @@
+readings:
+  - { text: ゴ, stage: elementary }
+  - { text: あやま.る, stage: elementary }
+radical: { form: 言, name: ごんべん, strokeCount: 7, number: 149 }

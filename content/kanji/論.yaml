@@ -1,0 +1,3 @@
+readings:
+  - { text: ロン, stage: elementary }
+radical: { form: 言, name: ごんべん, strokeCount: 7, number: 149 }

@@ -1,0 +1,3 @@
+readings:
+  - { text: ショ, stage: elementary }
+radical: { form: 言, name: ごんべん, strokeCount: 7, number: 149 }
