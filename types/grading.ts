@@ -16,6 +16,25 @@ export const ERROR_KINDS = [
 ] as const;
 export type ErrorKind = (typeof ERROR_KINDS)[number];
 
+export type ErrorDetail =
+  // shape
+  | 'displaced'
+  | 'tooShort'
+  | 'zigzag'
+  | 'cornerExpected'
+  | 'crossingExpected'
+  // ending
+  | 'stopExpected'
+  | 'hookExpected'
+  | 'sweepExpected'
+  | 'hookUnexpected'
+  // overshoot
+  | 'pastJunction'
+  // missing: written as one with the previous model stroke
+  | 'joined'
+  // extra: the second half of one model stroke
+  | 'split';
+
 export type AttemptResult = 'pass' | 'fail';
 
 /** The part of an error that is stored with an attempt. */
@@ -28,6 +47,8 @@ export interface StrokeError {
 export interface GradingError extends StrokeError {
   /** 1-based index of the model stroke to replay. Absent when the error has none. */
   modelStrokeIndex?: number;
+  /** Selects a more specific message than the kind's own. */
+  detail?: ErrorDetail;
 }
 
 export interface GradingInput {

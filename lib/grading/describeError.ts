@@ -1,0 +1,7 @@
+import { errorAdvice } from '../../constants/strings/errors';
+import type { GradingError } from '../../types/grading';
+
+/** Returns a short Japanese sentence that tells the child what to do. */
+export function describeError(error: GradingError): string {
+  return errorAdvice[error.detail ?? error.kind](error.modelStrokeIndex ?? error.strokeIndex);
+}
