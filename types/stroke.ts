@@ -16,6 +16,8 @@ export interface Stroke {
   displayEnding: Ending;
   /** Overshoot limit in free space. */
   boundary: BoundingBox;
+  /** Nominal width of the drawn stroke, in units. */
+  width: number;
   /** Centre of the stroke's number in Step 1. */
   numberPosition: Point;
 }

@@ -1,6 +1,7 @@
 import { STROKE_POINT_COUNT } from '../../../constants/grid';
 import { getBoundingBox } from '../../../lib/geometry/polyline';
 import type { Stroke } from '../../../types/stroke';
+import { getStrokeWidths } from './getStrokeWidths';
 import { readKanjiVgStrokes } from './kanjiVg';
 import { labelEndings } from './labelEndings';
 import { positionNumbers } from './positionNumbers';
@@ -15,11 +16,13 @@ export function buildStrokes(kanjiId: string): Stroke[] {
     centreLines,
     sourceStrokes.map((stroke) => stroke.numberOrigin),
   );
+  const widths = getStrokeWidths(centreLines);
   return labelledStrokes.map((stroke, index) => ({
     index: index + 1,
     ...stroke,
     points: centreLines[index],
     boundary: getBoundingBox(centreLines[index]),
+    width: widths[index],
     numberPosition: numberPositions[index],
   }));
 }
