@@ -1,3 +1,14 @@
 readings:
   - { text: ショ, stage: elementary }
 radical: { form: 几, name: つくえ, strokeCount: 2, number: 16 }
+meaning: 物事をうまくかたづける。ところ。
+usages:
+  - 処[しょ]理[り]
+  - 処[しょ]分[ぶん]
+  - 対[たい]処[しょ]
+  - 応[おう]急[きゅう]処[しょ]置[ち]
+origin: もとの字は「處（ショ）」。足の形とこしかけの形で、こしを下ろしてその場にいることを表す。のちに、物事をかたづける意味にもなった。
+components:
+  - { strokeRanges: [[1, 3]], role: meaning, label: 足 }
+  - { strokeRanges: [[4, 5]], role: meaning, label: こしかけ }
+writingHint: 3画目の右はらいを長くのばして、その上に残りの2画をのせよう。
