@@ -1,3 +1,15 @@
 readings:
   - { text: バン, stage: elementary }
 radical: { form: 日, name: ひへん, strokeCount: 4, number: 72 }
+meaning: 日がくれるころ。夜。時期がおそい。
+usages:
+  - 今[こん]晩[ばん]
+  - 毎[まい]晩[ばん]
+  - 晩[ばん]ご飯[はん]
+  - 晩[ばん]年[ねん]
+promptPhrase: 今[こん]晩[ばん]のおかず
+origin: 太陽を表す「日」に、音を表す「免（メン→バン）」をそえて、日がしずむころを表す。一日の終わりということから、「おそい」の意味にも使う。
+components:
+  - { strokeRanges: [[1, 4]], role: meaning, label: 太陽 }
+  - { strokeRanges: [[5, 12]], role: sound, label: バン }
+writingHint: 9画目のたて画と11画目の左はらいは、つなげずに別々に書こう。
