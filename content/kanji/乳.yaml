@@ -15,4 +15,4 @@ components:
   - { strokeRanges: [[1, 4]], role: meaning, label: 手 }
   - { strokeRanges: [[5, 7]], role: meaning, label: 子ども }
   - { strokeRanges: [[8, 8]], role: meaning, label: 母親の体 }
-writingHint: 「子」の最後の7画目は、右上へ向けて短めに書こう。
+writingHint: 「子」の最後の7画目は、真横ではなく右上へ向けて書こう。

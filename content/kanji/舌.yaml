@@ -11,6 +11,6 @@ usages:
 promptPhrase: 舌[した]で味[あじ]わう
 origin: 口から、したをつき出した様子をえがいた字。下の「口」がくち、その上の三画が、外へのびたしたに当たる。
 components:
-  - { strokeRanges: [[1, 3]], role: picture, label: のびた舌 }
+  - { strokeRanges: [[1, 3]], role: picture, label: 舌 }
   - { strokeRanges: [[4, 6]], role: picture, label: 口 }
 writingHint: 右から左へはらう1画目を落とすと、「古」になってしまうよ。
