@@ -3,7 +3,7 @@ readings:
   - { text: あぶ.ない, stage: elementary }
   - { text: あや.うい, stage: juniorHigh }
   - { text: あや.ぶむ, stage: juniorHigh }
-radical: { form: 卩, name: ふしづくり, strokeCount: 2, number: 26 }
+radical: { form: 㔾, name: ふしづくり, strokeCount: 2, number: 26 }
 meaning: あぶない。悪いことが起こりそうで心配だ。
 usages:
   - 危[き]険[けん]
