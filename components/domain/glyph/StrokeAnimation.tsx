@@ -1,0 +1,138 @@
+import { Path, Skia } from '@shopify/react-native-skia';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import {
+  Easing,
+  ReduceMotion,
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { getPartialNibOutline } from '../../../lib/ink/nibOutline';
+import {
+  getPlaybackTimeline,
+  getWrittenFraction,
+  type StrokeTiming,
+} from '../../../lib/ink/playbackTimeline';
+import type { AffineTransform } from '../../../types/geometry';
+import type { Stroke } from '../../../types/stroke';
+import { getModelSamples } from './glyphPaths';
+import { TransformGroup } from './TransformGroup';
+
+interface PlaybackCallbacks {
+  /** Receives the `index` of the stroke that the pen starts. */
+  onStrokeStart?: (strokeIndex: number) => void;
+  /** Not called when the animation is unmounted first. */
+  onFinish?: () => void;
+}
+
+interface StrokeAnimationProps extends PlaybackCallbacks {
+  strokes: readonly Stroke[];
+  /** Colour of the stroke being written. */
+  color: string;
+  /** Colour of a stroke once the next one starts or playback ends. Defaults to `color`. */
+  finishedColor?: string;
+  isSlow?: boolean;
+  /** Positions the model on the child's character. */
+  transform?: AffineTransform;
+}
+
+interface AnimatedStrokeProps {
+  stroke: Stroke;
+  timing: StrokeTiming;
+  elapsedMs: SharedValue<number>;
+  color: string;
+  finishedColor: string;
+}
+
+function AnimatedStroke({
+  stroke,
+  timing,
+  elapsedMs,
+  color,
+  finishedColor,
+}: AnimatedStrokeProps): ReactElement {
+  const writtenFraction = useDerivedValue(() => getWrittenFraction(timing, elapsedMs.get()));
+  const samples = getModelSamples(stroke);
+  // Depends on `writtenFraction` alone, so only the stroke being written is rebuilt each frame.
+  const outline = useDerivedValue(() =>
+    Skia.PathBuilder.Make()
+      .addPoly(getPartialNibOutline(samples, writtenFraction.get()), true)
+      .build(),
+  );
+  const currentColor = useDerivedValue(() =>
+    elapsedMs.get() < timing.pauseEndMs ? color : finishedColor,
+  );
+  return <Path path={outline} color={currentColor} />;
+}
+
+/** Writes `strokes` once, starting at mount, and leaves them drawn. A new `key` replays them. */
+export function StrokeAnimation({
+  strokes,
+  color,
+  finishedColor = color,
+  isSlow = false,
+  transform,
+  onStrokeStart,
+  onFinish,
+}: StrokeAnimationProps): ReactElement {
+  const { timings, durationMs } = useMemo(
+    () => getPlaybackTimeline(strokes, isSlow),
+    [strokes, isSlow],
+  );
+  const elapsedMs = useSharedValue(0);
+
+  // The UI thread's notifications arrive asynchronously, possibly after a re-render or unmount.
+  const callbacks = useRef<PlaybackCallbacks>({});
+  useEffect(() => {
+    callbacks.current = { onStrokeStart, onFinish };
+    return () => {
+      callbacks.current = {};
+    };
+  }, [onStrokeStart, onFinish]);
+  const notifyStrokeStart = useCallback(
+    (strokeIndex: number) => callbacks.current.onStrokeStart?.(strokeIndex),
+    [],
+  );
+
+  useEffect(() => {
+    const notifyFinish = (): void => callbacks.current.onFinish?.();
+    // Order and direction are the content here, so playback ignores the reduced-motion setting.
+    const config = {
+      duration: durationMs,
+      easing: Easing.linear,
+      reduceMotion: ReduceMotion.Never,
+    };
+    elapsedMs.set(
+      withTiming(durationMs, config, (isFinished) => {
+        if (isFinished) scheduleOnRN(notifyFinish);
+      }),
+    );
+  }, [durationMs, elapsedMs]);
+
+  useAnimatedReaction(
+    () => timings.find(({ pauseEndMs }) => elapsedMs.get() <= pauseEndMs)?.strokeIndex,
+    (strokeIndex, previousIndex) => {
+      if (strokeIndex && strokeIndex !== previousIndex)
+        scheduleOnRN(notifyStrokeStart, strokeIndex);
+    },
+  );
+
+  return (
+    <TransformGroup transform={transform}>
+      {strokes.map((stroke, index) => (
+        <AnimatedStroke
+          key={stroke.index}
+          stroke={stroke}
+          timing={timings[index]}
+          elapsedMs={elapsedMs}
+          color={color}
+          finishedColor={finishedColor}
+        />
+      ))}
+    </TransformGroup>
+  );
+}

@@ -1,0 +1,38 @@
+import { Path } from '@shopify/react-native-skia';
+import type { ReactElement } from 'react';
+
+import { colors } from '../../../constants/theme';
+import { ARROW_LINE_WIDTH } from '../../../lib/ink/annotations';
+import type { Stroke } from '../../../types/stroke';
+import { getArrowPath } from './glyphPaths';
+
+interface StrokeArrowsProps {
+  strokes: readonly Stroke[];
+  /** 1-based. Its arrow is emphasized, and earlier strokes have none. */
+  nextStrokeIndex: number;
+}
+
+const EMPHASIS_SCALE = 1.35;
+
+export function StrokeArrows({ strokes, nextStrokeIndex }: StrokeArrowsProps): ReactElement {
+  // Reversed, so that the emphasized arrow lies on top.
+  const unwrittenStrokes = strokes.filter(({ index }) => index >= nextStrokeIndex).reverse();
+  return (
+    <>
+      {unwrittenStrokes.map((stroke) => {
+        const isNext = stroke.index === nextStrokeIndex;
+        return (
+          <Path
+            key={stroke.index}
+            path={getArrowPath(stroke)}
+            style="stroke"
+            strokeWidth={ARROW_LINE_WIDTH * (isNext ? EMPHASIS_SCALE : 1)}
+            strokeCap="round"
+            strokeJoin="round"
+            color={isNext ? colors.textOnAccent : colors.modelAnnotation}
+          />
+        );
+      })}
+    </>
+  );
+}
