@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { colors, fontFamilies, MAX_FONT_SCALE, textSizes } from '../../constants/theme';
+
+export type TextSize = keyof typeof textSizes;
+
+export interface AppTextProps extends TextProps {
+  size?: TextSize;
+  font?: keyof typeof fontFamilies;
+  color?: string;
+  isCentred?: boolean;
+}
+
+/** All text goes through this component, so that every glyph comes from a bundled font. */
+export function AppText({
+  size = 'body',
+  font = 'medium',
+  color = colors.text,
+  isCentred = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        styles.text,
+        textSizes[size],
+        { color, fontFamily: fontFamilies[font] },
+        isCentred && styles.centred,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { includeFontPadding: false },
+  centred: { textAlign: 'center' },
+});
