@@ -1,0 +1,1 @@
+export { ListPanel as default } from '../../components/panels/list/ListPanel';

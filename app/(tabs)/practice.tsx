@@ -1,0 +1,1 @@
+export { PracticePanel as default } from '../../components/panels/practice/PracticePanel';

@@ -1,0 +1,1 @@
+export { LinkRedirect as default } from '../components/panels/shell/LinkRedirect';

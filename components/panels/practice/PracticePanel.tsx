@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { shellStrings } from '../../../constants/strings/shell';
+import { CaptionedLabel } from '../../ui/CaptionedLabel';
+
+export function PracticePanel(): ReactElement {
+  return <CaptionedLabel label={shellStrings.tabs.practice} isHeading />;
+}
