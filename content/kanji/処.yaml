@@ -11,4 +11,4 @@ origin: もとの字は「處（ショ）」。足の形とこしかけの形で
 components:
   - { strokeRanges: [[1, 3]], role: meaning, label: 足 }
   - { strokeRanges: [[4, 5]], role: meaning, label: こしかけ }
-writingHint: 3画目の右はらいを長くのばして、その上に残りの2画をのせよう。
+writingHint: 3画目の右はらいを長くのばして、その上に残りの二画をのせよう。

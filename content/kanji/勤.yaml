@@ -14,4 +14,4 @@ origin: 左の部分はキンという音を表す。「力」と合わせて、
 components:
   - { strokeRanges: [[1, 10]], role: sound, label: キン }
   - { strokeRanges: [[11, 12]], role: meaning, label: 力 }
-writingHint: 左側の「口」の下は、横画が3本。2本にならないように数えよう。
+writingHint: 左側の「口」の下は、横画が三本。二本にならないように数えよう。

@@ -12,4 +12,4 @@ origin: 「口」が意味を、「及（キュウ）」が音を受け持つ。
 components:
   - { strokeRanges: [[1, 3]], role: meaning, label: 口 }
   - { strokeRanges: [[4, 6]], role: sound, label: キュウ }
-writingHint: 右側は左はらいが先。5画目は、折れながら一筆で続けて書くよ。
+writingHint: 右側は左はらいが先。5画目は、何度折れても、はなさずに続けて書くよ。

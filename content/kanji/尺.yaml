@@ -10,4 +10,4 @@ usages:
 origin: 親指とほかの指を広げて、物の長さをはかる手の形だという説がある。そこから、長さの単位やものさしを表す。
 components:
   - { strokeRanges: [[1, 4]], role: picture, label: 広げた手 }
-writingHint: 上の囲みを2画で書いてから、左はらい、右はらいの順に書くよ。
+writingHint: 上の囲みを二画で書いてから、左はらい、右はらいの順に書くよ。

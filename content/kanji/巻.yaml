@@ -14,4 +14,4 @@ origin: もとの字は「卷（カン）」。上は両手で丸める形で音
 components:
   - { strokeRanges: [[1, 6]], role: sound, label: カン }
   - { strokeRanges: [[7, 9]], role: meaning, label: 丸まる人 }
-writingHint: 下は「己（おのれ）」で、3画。「刀」を書くと「券（ケン）」になるよ。
+writingHint: 下は「己（おのれ）」で、三画。「刀」を書くと「券（ケン）」になるよ。

@@ -11,4 +11,4 @@ origin: てへんと、音を表す「比（ヒ）」からなり、もとは手
 components:
   - { strokeRanges: [[1, 3]], role: meaning, label: 手 }
   - { strokeRanges: [[4, 7]], role: sound, label: ヒ }
-writingHint: 「比」は左右で形がちがい、4画目は横画、6画目は左はらいだよ。
+writingHint: 「比」の左側は、短い横画（4画目）が先で、折れる5画目があとだよ。

@@ -11,4 +11,4 @@ origin: 鉄を引きつける、ふしぎな石を表すために作られた字
 components:
   - { strokeRanges: [[1, 5]], role: meaning, label: 石 }
   - { strokeRanges: [[6, 14]], role: sound, label: ジ }
-writingHint: 右下には、「糸」の上半分と同じ形が二つ。どちらも3画で書くよ。
+writingHint: 右下には、「糸」の上半分と同じ形が二つ。どちらも三画で書くよ。

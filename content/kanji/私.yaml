@@ -13,4 +13,4 @@ origin: のぎへんはイネ、「厶（シ）」は音と、かかえこむ意
 components:
   - { strokeRanges: [[1, 5]], role: meaning, label: イネ }
   - { strokeRanges: [[6, 7]], role: sound, label: シ }
-writingHint: 1画目は右から左へはらうよ。右側の「ム」は2画で書こう。
+writingHint: 1画目は右から左へはらうよ。右側の「ム」は二画で書こう。

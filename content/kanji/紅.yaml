@@ -14,4 +14,4 @@ origin: 「糸」と、音を表す「工（コウ）」からできた字。赤
 components:
   - { strokeRanges: [[1, 6]], role: meaning, label: 糸 }
   - { strokeRanges: [[7, 9]], role: sound, label: コウ }
-writingHint: いとへんは6画。1画目と2画目は、つなげずに分けて書こう。
+writingHint: いとへんは六画。1画目と2画目は、つなげずに分けて書こう。

@@ -12,4 +12,4 @@ origin: 道を行くことを表すしんにょうと、音を表す「貴（キ
 components:
   - { strokeRanges: [[13, 15]], role: meaning, label: 道を行く }
   - { strokeRanges: [[1, 12]], role: sound, label: イ }
-writingHint: 5画目の横画をわすれずに。しんにょうは、最後に3画で書くよ。
+writingHint: 5画目の横画をわすれずに。しんにょうは、最後に三画で書くよ。
