@@ -1,7 +1,7 @@
 readings:
   - { text: ハイ, stage: elementary }
 radical: { form: 亻, name: にんべん, strokeCount: 2, number: 9 }
-meaning: しばいをする人。また、俳句のこと。
+meaning: しばいをする人。また、五・七・五でよむ短い詩。
 usages:
   - 俳[はい]句[く]
   - 俳[はい]優[ゆう]

@@ -6,7 +6,8 @@ import { buildStrokes } from './strokes/buildStrokes';
 export function buildKanjiRecords(): Kanji[] {
   return getSchoolKanji(6).map((id) => {
     const strokes = buildStrokes(id);
-    return { id, strokeCount: strokes.length, ...buildKnowledge(id), strokes };
+    const kanji = { id, strokeCount: strokes.length };
+    return { ...kanji, ...buildKnowledge(kanji), strokes };
   });
 }
 

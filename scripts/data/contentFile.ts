@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseDocument } from 'yaml';
 import type { z } from 'zod';
@@ -12,14 +12,25 @@ export class ContentError extends Error {
   }
 }
 
-/** Reads a YAML file. `fileName` is relative to `content/`. */
-export function readContentFile<Content>(fileName: string, schema: z.ZodType<Content>): Content {
-  const yamlDocument = parseDocument(readFileSync(path.join(CONTENT_DIRECTORY, fileName), 'utf8'));
+/** Parses and validates YAML text. `fileName` appears in error messages only. */
+export function parseContent<Content>(
+  fileName: string,
+  yamlText: string,
+  schema: z.ZodType<Content>,
+): Content {
+  const yamlDocument = parseDocument(yamlText);
   const [syntaxError] = yamlDocument.errors;
   if (syntaxError) throw new ContentError(fileName, 'YAML syntax', syntaxError.message);
 
   const result = schema.safeParse(yamlDocument.toJS());
   if (result.success) return result.data;
   const [issue] = result.error.issues;
-  throw new ContentError(fileName, issue.path.join('.'), issue.message);
+  throw new ContentError(fileName, issue.path.join('.') || 'document', issue.message);
+}
+
+/** Reads a YAML file. `fileName` is relative to `content/`. */
+export function readContentFile<Content>(fileName: string, schema: z.ZodType<Content>): Content {
+  const filePath = path.join(CONTENT_DIRECTORY, fileName);
+  if (!existsSync(filePath)) throw new ContentError(fileName, 'document', 'file not found');
+  return parseContent(fileName, readFileSync(filePath, 'utf8'), schema);
 }

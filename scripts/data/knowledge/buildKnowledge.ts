@@ -1,16 +1,13 @@
-import { isKatakana, toHiragana } from 'wanakana';
+import { toHiragana } from 'wanakana';
 
-import type { Kanji, ReadingDetail, Usage } from '../../../types/kanji';
+import type { FuriganaSegment, Kanji, ReadingDetail, Usage } from '../../../types/kanji';
 import { readContentFile } from '../contentFile';
-import { entrySchema, type KanjiEntry } from './entrySchema';
-import { parseFurigana } from './furigana';
+import { entrySchema } from './entrySchema';
+import { joinReading, joinText } from './furigana';
+import type { TargetKanji } from './rules/entryRule';
+import { validateEntry } from './validateEntry';
 
 type Knowledge = Omit<Kanji, 'id' | 'strokeCount' | 'strokes'>;
-
-function buildReadingDetail({ text, stage }: KanjiEntry['readings'][number]): ReadingDetail {
-  const [stem, okurigana = ''] = text.split('.');
-  return { type: isKatakana(stem) ? 'on' : 'kun', stem, okurigana, stage };
-}
 
 function listReadings(details: ReadingDetail[], type: ReadingDetail['type']): string[] {
   return details
@@ -18,27 +15,25 @@ function listReadings(details: ReadingDetail[], type: ReadingDetail['type']): st
     .map((detail) => detail.stem + detail.okurigana);
 }
 
-function buildUsage(markup: string): Usage {
-  const furigana = parseFurigana(markup);
-  return {
-    word: furigana.map((segment) => segment.text).join(''),
-    reading: furigana.map((segment) => segment.reading ?? segment.text).join(''),
-    furigana,
-  };
+function buildUsage(furigana: FuriganaSegment[]): Usage {
+  return { word: joinText(furigana), reading: joinReading(furigana), furigana };
 }
 
-export function buildKnowledge(kanjiId: string): Knowledge {
-  const entry = readContentFile(`kanji/${kanjiId}.yaml`, entrySchema);
-  const readingDetails = entry.readings.map(buildReadingDetail);
-  const onReadings = listReadings(readingDetails, 'on');
-  const kunReadings = listReadings(readingDetails, 'kun');
+/** Builds the fields that come from `content/kanji/<kanji>.yaml`, or throws a `ContentError`. */
+export function buildKnowledge(kanji: TargetKanji): Knowledge {
+  const fileName = `kanji/${kanji.id}.yaml`;
+  const entry = readContentFile(fileName, entrySchema);
+  validateEntry(fileName, entry, kanji);
+
+  const onReadings = listReadings(entry.readings, 'on');
+  const kunReadings = listReadings(entry.readings, 'kun');
   const usages = entry.usages.map(buildUsage);
-  if (entry.promptPhrase) usages[0].promptPhrase = parseFurigana(entry.promptPhrase);
+  if (entry.promptPhrase) usages[0].promptPhrase = entry.promptPhrase;
 
   return {
     onReadings,
     kunReadings,
-    readingDetails,
+    readingDetails: entry.readings,
     sortReading: toHiragana(onReadings[0] ?? kunReadings[0]),
     radical: entry.radical.form,
     radicalName: entry.radical.name,
