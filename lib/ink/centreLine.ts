@@ -15,6 +15,9 @@ const SERIF_LENGTH = 5;
 /** Length of the part after the serif that gives the stroke's initial direction. */
 const DIRECTION_LENGTH = 2;
 
+/** The start moves in by this many units, so that its cap stays inside a stroke it begins on. */
+const START_INSET = 0.8;
+
 /** Replaces the entry serif, which is a blob at the model's width, with a straight start. */
 function straightenStart(points: Point[]): Point[] {
   const anchorIndex = Math.round(Math.min(SERIF_LENGTH / POINT_SPACING, points.length / 2));
@@ -26,7 +29,7 @@ function straightenStart(points: Point[]): Point[] {
     (anchor.x - points[0].x) * directionX + (anchor.y - points[0].y) * directionY;
   return points.map((point, index) => {
     if (index >= anchorIndex) return point;
-    const offset = projectedLength * (1 - index / anchorIndex);
+    const offset = Math.max(projectedLength - START_INSET, 1) * (1 - index / anchorIndex);
     return { x: anchor.x - offset * directionX, y: anchor.y - offset * directionY };
   });
 }

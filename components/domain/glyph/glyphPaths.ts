@@ -51,6 +51,6 @@ export const getInkPath = memoizeByIdentity((stroke: InkStroke): SkPath =>
 );
 
 export const getArrowPath = memoizeByIdentity((stroke: Stroke): SkPath => {
-  const { shaft, head } = getArrow(getModelSamples(stroke), stroke.width);
+  const { shaft, head } = getArrow(getModelSamples(stroke));
   return Skia.PathBuilder.Make().addPoly(shaft, false).addPoly(head, false).build();
 });
