@@ -1,0 +1,73 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { flowerStrings } from '../../../constants/strings/flower';
+import { colors, palettes, radii, spacing } from '../../../constants/theme';
+import { useLayoutMode } from '../../../hooks/useLayoutMode';
+import { ALL_KANJI } from '../../../lib/kanji/kanjiData';
+import { FlowerMark } from '../../domain/FlowerMark';
+import { AppText } from '../../ui/AppText';
+import { CaptionedLabel } from '../../ui/CaptionedLabel';
+
+interface FlowerMessageProps {
+  kanjiId: string;
+  flowerCount: number;
+  /** Every kanji has its flower. */
+  isComplete: boolean;
+}
+
+export function FlowerMessage({
+  kanjiId,
+  flowerCount,
+  isComplete,
+}: FlowerMessageProps): ReactElement {
+  const { isShort } = useLayoutMode();
+  const title = isComplete ? flowerStrings.completeTitle : flowerStrings.title;
+  const message = isComplete ? flowerStrings.completeMessage : flowerStrings.formatMessage(kanjiId);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title.text} ${message}`);
+  }, [title, message]);
+
+  return (
+    <View style={styles.container}>
+      <CaptionedLabel
+        label={title}
+        layout="centred"
+        size={isShort ? 'heading' : 'display'}
+        color={palettes.brand.accent}
+        isHeading
+      />
+      <AppText size={isShort ? 'body' : 'subtitle'} isCentred>
+        {message}
+      </AppText>
+      <View
+        accessible
+        aria-label={flowerStrings.formatCount(flowerCount, ALL_KANJI.length)}
+        style={styles.counter}
+      >
+        <FlowerMark size={26} />
+        <AppText color={colors.textMuted}>
+          <AppText size="title" font="bold" color={palettes.brand.accent}>
+            {flowerCount}
+          </AppText>
+          {` / ${ALL_KANJI.length}`}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', gap: spacing.md },
+  counter: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.lg,
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+  },
+});
