@@ -8,6 +8,7 @@ import {
   selectionAsync,
 } from 'expo-haptics';
 import { Platform } from 'react-native';
+
 import type { HapticEvent } from '../../types/services';
 
 /**

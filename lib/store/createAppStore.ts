@@ -1,26 +1,24 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import { DEFAULT_SETTINGS } from '../../constants/defaultSettings';
-import type { Attempt, ProgressByKanjiId } from '../../types/progress';
+import type { ProgressByKanjiId } from '../../types/progress';
 import type { KeyValueStorage } from '../../types/services';
-import type { Settings } from '../../types/settings';
 import { ALL_KANJI } from '../kanji/kanjiData';
 import { sortKanji } from '../kanji/sortKanji';
 import { applyAttempt } from '../progress/applyAttempt';
 import { findFirstUnpassedStep, findLastPractisedKanjiId } from '../progress/progressRules';
+import { createGuardedStorage } from '../storage/guardedStorage';
 import type { AppState } from './appState';
+import { Persistence } from './persistence';
 
 export type AppStore = StoreApi<AppState>;
 
-export function createAppStore(storage: KeyValueStorage): AppStore {
-  let attempts: Attempt[] = [];
+type Selection = Pick<AppState, 'currentKanjiId' | 'practiceView'>;
 
-  return createStore<AppState>((set, get) => {
-    function writeValue(key: 'settings' | 'progress'): void {
-      if (get().storageStatus !== 'ready') return;
-      storage
-        .setItem(`draft:${key}`, JSON.stringify(get()[key]))
-        .catch(() => set({ hasWriteFailure: true }));
-    }
+export function createAppStore(storage: KeyValueStorage): AppStore {
+  return createStore<AppState>((set, get, store) => {
+    const persistence = new Persistence(createGuardedStorage(storage), store);
+    let hydration: Promise<void> | undefined;
 
     return {
       storageStatus: 'loading',
@@ -32,64 +30,69 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
       newFlowerKanjiId: null,
       isPagerLocked: false,
 
-      async hydrateStore() {
-        try {
-          const settings: Settings | null = JSON.parse(
-            (await storage.getItem('draft:settings')) ?? 'null',
-          );
-          const progress: ProgressByKanjiId = JSON.parse(
-            (await storage.getItem('draft:progress')) ?? '{}',
-          );
-          set({ settings: settings ?? DEFAULT_SETTINGS, progress, storageStatus: 'ready' });
-        } catch {
-          set({ storageStatus: 'unavailable' });
-        }
-        const { progress, settings, selectKanji } = get();
-        selectKanji(
-          findLastPractisedKanjiId(progress) ?? sortKanji(ALL_KANJI, settings.sortMode)[0].id,
-        );
+      hydrateStore() {
+        // A second read, after a remount, would replace progress that is not saved yet.
+        hydration ??= persistence
+          .loadState()
+          .then((state) => set({ ...state, ...getInitialSelection(state) }));
+        return hydration;
       },
+
       updateSettings(changes) {
         set({ settings: { ...get().settings, ...changes } });
-        writeValue('settings');
+        persistence.saveChanges();
       },
+
       selectKanji(kanjiId, view) {
-        const practiceView = view ?? findFirstUnpassedStep(get().progress[kanjiId]) ?? 1;
-        set({ currentKanjiId: kanjiId, practiceView });
+        const selection = getSelection(kanjiId, get().progress);
+        set({ ...selection, practiceView: view ?? selection.practiceView });
       },
-      setPracticeView: (practiceView) => set({ practiceView }),
+
       recordAttempt(newAttempt) {
         const { progress, settings, newFlowerKanjiId } = get();
         const { kanjiId } = newAttempt;
-        const id = String(attempts.length);
-        const attempt = {
-          ...newAttempt,
-          id,
-          strictness: settings.strictness,
-          createdAt: Date.now(),
-        };
-        const updated = applyAttempt(progress[kanjiId], attempt);
-        const isNewFlower = updated.flower && !progress[kanjiId]?.flower;
-        attempts.push(attempt);
+        const attempt = { ...newAttempt, strictness: settings.strictness, createdAt: Date.now() };
+        const record = applyAttempt(progress[kanjiId], attempt);
+        const isNewFlower = record.flower && !progress[kanjiId]?.flower;
         set({
-          progress: { ...progress, [kanjiId]: updated },
+          progress: { ...progress, [kanjiId]: record },
           newFlowerKanjiId: isNewFlower ? kanjiId : newFlowerKanjiId,
         });
-        writeValue('progress');
+        persistence.saveAttempt({
+          ...attempt,
+          id: `${kanjiId}-${record.attempts}-${attempt.createdAt}`,
+        });
       },
-      loadAttempts: async (kanjiId, step) =>
-        attempts
-          .filter((attempt) => attempt.kanjiId === kanjiId && attempt.step === step)
-          .slice(-20),
+
+      loadAttempts: (kanjiId, step) => persistence.loadAttempts(kanjiId, step),
+
       async resetProgress() {
-        attempts = [];
-        set({ progress: {}, newFlowerKanjiId: null, practiceView: 1 });
-        writeValue('progress');
+        try {
+          await persistence.removeHistory();
+        } catch {
+          return false;
+        }
+        set({ newFlowerKanjiId: null, ...getInitialSelection(get()) });
         return true;
       },
+
+      setPracticeView: (practiceView) => set({ practiceView }),
       dismissWriteFailure: () => set({ hasWriteFailure: false }),
       clearNewFlower: () => set({ newFlowerKanjiId: null }),
       setPagerLocked: (isPagerLocked) => set({ isPagerLocked }),
     };
   });
+}
+
+function getSelection(kanjiId: string, progress: ProgressByKanjiId): Selection {
+  return { currentKanjiId: kanjiId, practiceView: findFirstUnpassedStep(progress[kanjiId]) ?? 1 };
+}
+
+function getInitialSelection({
+  progress,
+  settings,
+}: Pick<AppState, 'progress' | 'settings'>): Selection {
+  const kanjiId =
+    findLastPractisedKanjiId(progress) ?? sortKanji(ALL_KANJI, settings.sortMode)[0].id;
+  return getSelection(kanjiId, progress);
 }

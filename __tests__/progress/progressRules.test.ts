@@ -1,0 +1,78 @@
+import * as fc from 'fast-check';
+
+import { applyAttempt } from '../../lib/progress/applyAttempt';
+import {
+  countFlowers,
+  findFirstUnpassedStep,
+  findLastPractisedKanjiId,
+  isDifficultKanji,
+} from '../../lib/progress/progressRules';
+import { STEPS } from '../../types/practice';
+
+const PASS = { kanjiId: '宇', step: 1, result: 'pass', errors: [], createdAt: 0 };
+
+function createProgress(attempts) {
+  return attempts.reduce(
+    (progress, attempt) => applyAttempt(progress, { ...PASS, ...attempt }),
+    undefined,
+  );
+}
+
+function passSteps(steps) {
+  return createProgress(steps.map((step) => ({ step })));
+}
+
+test('sets the flower exactly when each step has a pass, whatever the order and the fails', () => {
+  const attempt = fc.record({
+    step: fc.constantFrom(...STEPS),
+    result: fc.constantFrom('pass', 'fail'),
+  });
+  fc.assert(
+    fc.property(fc.array(attempt, { minLength: 1 }), (attempts) => {
+      const passes = attempts.filter(({ result }) => result === 'pass');
+      expect(createProgress(attempts).flower).toBe(
+        new Set(passes.map(({ step }) => step)).size === 3,
+      );
+    }),
+    { seed: 1 },
+  );
+});
+
+test('counts an error kind once per check', () => {
+  const errors = [1, 2].map((strokeIndex) => ({ strokeIndex, kind: 'order' }));
+
+  expect(createProgress(Array(3).fill({ result: 'fail', errors })).errorCountsByKind).toEqual({
+    order: 3,
+  });
+});
+
+test.each([
+  [[], 1],
+  [[1, 3], 2],
+  [[1, 2], 3],
+  [[1, 2, 3], undefined],
+])('after passing steps %j the first unpassed step is %p', (steps, expectedStep) => {
+  expect(findFirstUnpassedStep(passSteps(steps))).toBe(expectedStep);
+});
+
+test.each([
+  [[], false],
+  [['fail', 'fail'], false],
+  [['fail', 'pass', 'fail', 'pass', 'fail'], true],
+  [['fail', 'fail', 'fail', 'pass', 'pass', 'pass'], false],
+])('after the results %j isDifficultKanji is %p', (results, expected) => {
+  expect(isDifficultKanji(createProgress(results.map((result) => ({ result }))))).toBe(expected);
+});
+
+test('counts only kanji with a flower', () => {
+  expect(countFlowers({ 宇: passSteps([1, 2, 3]), 我: passSteps([1, 2]) })).toBe(1);
+});
+
+test('finds the kanji with the latest check', () => {
+  const progress = {
+    宇: createProgress([{ kanjiId: '宇', createdAt: 200 }]),
+    我: createProgress([{ kanjiId: '我', createdAt: 100 }]),
+  };
+
+  expect(findLastPractisedKanjiId(progress)).toBe('宇');
+});
