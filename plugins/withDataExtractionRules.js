@@ -1,0 +1,35 @@
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
+const withAndroidFile = require('./withAndroidFile');
+
+const EXCLUSIONS = ['root', 'file', 'database', 'sharedpref', 'external']
+  .map((domain) => `    <exclude domain="${domain}" path="." />`)
+  .join('\n');
+
+const RULES = `<?xml version="1.0" encoding="utf-8"?>
+<data-extraction-rules>
+  <cloud-backup>
+${EXCLUSIONS}
+  </cloud-backup>
+  <device-transfer>
+${EXCLUSIONS}
+  </device-transfer>
+</data-extraction-rules>
+`;
+
+/**
+ * Excludes the app's data from device-to-device transfer, which `allowBackup="false"` does not
+ * disable on Android 12 and later.
+ *
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+module.exports = function withDataExtractionRules(config) {
+  const configWithRules = withAndroidFile(config, {
+    relativePath: 'app/src/main/res/xml/data_extraction_rules.xml',
+    contents: RULES,
+  });
+  return withAndroidManifest(configWithRules, (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';
+    return modConfig;
+  });
+};
