@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { verdictStrings } from '../../../constants/strings/practice';
+import { colors, palettes, spacing } from '../../../constants/theme';
+import type { WritingSession } from '../../../hooks/useWritingSession';
+import type { Size } from '../../../lib/layout/rect';
+import { FittedText } from '../../ui/FittedText';
+import { getInkPath, getModelPath } from '../glyph/glyphPaths';
+import { GlyphThumbnail, ThumbnailStroke } from '../writing/GlyphThumbnail';
+
+/** `width` and `height` are the space that the pair must fit, in points. */
+interface GlyphComparisonProps extends Size {
+  session: WritingSession;
+}
+
+const CAPTION_HEIGHT = 24;
+const MIN_HEIGHT_WITH_CAPTIONS = 96;
+
+/** The child's character beside the model. */
+export function GlyphComparison({ session, width, height }: GlyphComparisonProps): ReactElement {
+  const { kanji, strokes, verdict } = session;
+  const hasCaptions = height >= MIN_HEIGHT_WITH_CAPTIONS;
+  const gap = hasCaptions ? spacing.md : spacing.xs;
+  const size = Math.floor(Math.min((width - gap) / 2, height - (hasCaptions ? CAPTION_HEIGHT : 0)));
+  const isWrong = (index: number): boolean =>
+    verdict?.errors.some(({ kind, strokeIndex }) => kind !== 'missing' && strokeIndex === index) ??
+    false;
+
+  const ink = strokes.map((stroke, index) => (
+    <ThumbnailStroke
+      key={index}
+      outline={getInkPath(stroke)}
+      color={isWrong(index + 1) ? palettes.fail.accent : colors.ink}
+    />
+  ));
+  const model = kanji.strokes.map((stroke) => (
+    <ThumbnailStroke key={stroke.index} outline={getModelPath(stroke)} color={colors.text} />
+  ));
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={verdictStrings.comparisonLabel}
+      style={[styles.row, { gap }]}
+    >
+      {[
+        { caption: verdictStrings.ownWriting, glyph: ink },
+        { caption: verdictStrings.model, glyph: model },
+      ].map(({ caption, glyph }) => (
+        <View key={caption} style={[styles.figure, { width: size }]}>
+          <GlyphThumbnail size={size}>{glyph}</GlyphThumbnail>
+          {hasCaptions && (
+            <FittedText size="small" color={colors.textMuted} isCentred>
+              {caption}
+            </FittedText>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'center' },
+  figure: { gap: spacing.xs },
+});

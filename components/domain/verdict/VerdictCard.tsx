@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { verdictStrings } from '../../../constants/strings/practice';
+import type { WritingSession } from '../../../hooks/useWritingSession';
+import type { Size } from '../../../lib/layout/rect';
+import type { Verdict } from '../../../types/grading';
+import { listAdvice } from './listAdvice';
+import { VerdictDetails } from './VerdictDetails';
+import { VerdictPager } from './VerdictPager';
+import { summarizeFailure } from './verdictText';
+
+interface VerdictCardProps {
+  session: WritingSession;
+  verdict: Verdict;
+  /** The space to fill, in points. */
+  size: Size;
+  /** The line under the title of a ○. */
+  passMessage?: string;
+}
+
+/** A shorter space shows one row at a time. */
+const MIN_DETAILS_HEIGHT = 160;
+
+export function VerdictCard({
+  session,
+  verdict,
+  size,
+  passMessage = verdictStrings.passSummary,
+}: VerdictCardProps): ReactElement {
+  const summary =
+    verdict.result === 'pass'
+      ? { title: verdictStrings.passTitle, message: passMessage }
+      : summarizeFailure(verdict, session.kanji.strokeCount);
+  const VerdictView = size.height >= MIN_DETAILS_HEIGHT ? VerdictDetails : VerdictPager;
+  return (
+    <VerdictView
+      session={session}
+      heading={{ ...summary, result: verdict.result }}
+      adviceList={listAdvice(session)}
+      size={size}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { Path, Skia } from '@shopify/react-native-skia';
+import { type ReactElement, useEffect } from 'react';
+import { useDerivedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+
+import { colors } from '../../../constants/theme';
+import type { StrokeCapture } from '../../../hooks/useStrokeCapture';
+import { INK_WIDTH } from '../../../lib/ink/inkOutline';
+import { getLiveSamples } from '../../../lib/ink/strokeCapture';
+
+interface LiveInkProps extends Omit<StrokeCapture, 'gesture'> {
+  /** Touch-down time of the newest stroke that React has received. */
+  receivedStrokeTime: number;
+}
+
+/** The stroke in progress, drawn on the UI thread without a React render. */
+export function LiveInk({
+  contacts,
+  pendingStrokes,
+  receivedStrokeTime,
+}: LiveInkProps): ReactElement {
+  const path = useDerivedValue(() => {
+    const builder = Skia.PathBuilder.Make();
+    [...pendingStrokes.get(), getLiveSamples(contacts.get())].forEach((samples) => {
+      // The repeated first sample makes a lone touch-down a segment, which is drawn as a dot.
+      if (samples) builder.addPoly([samples[0], ...samples], false);
+    });
+    return builder.build();
+  });
+
+  // This effect follows the Skia commit that adds the stroke's outline, so no frame lacks both.
+  useEffect(() => {
+    scheduleOnUI(() => {
+      pendingStrokes.set(pendingStrokes.get().filter(([{ t }]) => t > receivedStrokeTime));
+    });
+  }, [pendingStrokes, receivedStrokeTime]);
+
+  return (
+    <Path
+      path={path}
+      style="stroke"
+      strokeWidth={INK_WIDTH}
+      strokeCap="round"
+      strokeJoin="round"
+      color={colors.ink}
+    />
+  );
+}

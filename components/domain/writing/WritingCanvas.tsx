@@ -1,0 +1,90 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { practiceStrings } from '../../../constants/strings/practice';
+import { colors, radii, shadows } from '../../../constants/theme';
+import { type StrokeCallbacks, useStrokeCapture } from '../../../hooks/useStrokeCapture';
+import type { StrokeError } from '../../../types/grading';
+import type { InkStroke } from '../../../types/ink';
+import { GlyphCanvas } from '../glyph/GlyphCanvas';
+import { GridGuides } from '../glyph/GridGuides';
+import { InkGlyph } from '../glyph/InkGlyph';
+import { LiveInk } from './LiveInk';
+
+interface WritingCanvasProps extends StrokeCallbacks {
+  /** Side of the square, in points. */
+  size: number;
+  /** The finished strokes. */
+  strokes: readonly InkStroke[];
+  /** The written strokes that these name are red. */
+  errors?: readonly StrokeError[];
+  /** Skia elements under the ink, in 109-box units. */
+  children?: ReactNode;
+  /** Skia elements over the finished ink, in 109-box units. */
+  foreground?: ReactNode;
+  accessibilityLabel?: string;
+  /** Identifies both the view and its gesture. */
+  testID?: string;
+}
+
+/** A white square with cross-guides that captures and draws strokes. */
+export function WritingCanvas({
+  size,
+  strokes,
+  errors,
+  children,
+  foreground,
+  accessibilityLabel = practiceStrings.formatSquareLabel(strokes.length),
+  testID = 'writing-square',
+  onStrokeEnd,
+  ...callbacks
+}: WritingCanvasProps): ReactElement {
+  const [receivedStrokeTime, setReceivedStrokeTime] = useState(-Infinity);
+  const { gesture, ...liveInk } = useStrokeCapture({
+    ...callbacks,
+    size,
+    testID,
+    onStrokeEnd: (stroke) => {
+      setReceivedStrokeTime(stroke[0].t);
+      onStrokeEnd(stroke);
+    },
+  });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="img"
+        aria-label={accessibilityLabel}
+        testID={testID}
+        style={[styles.square, { width: size, height: size }]}
+      >
+        <View style={styles.clip}>
+          <GlyphCanvas size={size}>
+            <GridGuides />
+            {children}
+            <InkGlyph strokes={strokes} errors={errors} />
+            {foreground}
+            <LiveInk {...liveInk} receivedStrokeTime={receivedStrokeTime} />
+          </GlyphCanvas>
+        </View>
+        <View style={styles.border} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  square: { borderRadius: radii.xl, backgroundColor: colors.surface, ...shadows.raised },
+  clip: { borderRadius: radii.xl, overflow: 'hidden', pointerEvents: 'none' },
+  // A border on the square itself would offset the canvas from the touch coordinates.
+  border: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+    pointerEvents: 'none',
+  },
+});

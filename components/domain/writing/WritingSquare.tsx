@@ -1,0 +1,72 @@
+import { type ReactElement, useMemo } from 'react';
+
+import type { StrokeCallbacks } from '../../../hooks/useStrokeCapture';
+import type { WritingSession } from '../../../hooks/useWritingSession';
+import { getVerdictLayout } from '../../../lib/layout/verdictLayout';
+import { StrokeArrows } from '../glyph/StrokeArrows';
+import { StrokeNumbers } from '../glyph/StrokeNumbers';
+import { ErrorAnnotations } from '../verdict/ErrorAnnotations';
+import { VerdictMark } from '../verdict/VerdictMark';
+import { VerdictOverlay } from '../verdict/VerdictOverlay';
+import { PlaybackLayer } from './PlaybackLayer';
+import { TracingModel } from './TracingModel';
+import { WritingCanvas } from './WritingCanvas';
+
+interface WritingSquareProps extends Pick<StrokeCallbacks, 'onTouchChange'> {
+  session: WritingSession;
+  /** Side of the square, in points. */
+  size: number;
+}
+
+/** The square of a session: the step's model, the ink, playback and the verdict. */
+export function WritingSquare({ session, size, onTouchChange }: WritingSquareProps): ReactElement {
+  const { kanji, step, strokes, verdict, playback } = session;
+  const marking = useMemo(
+    () => verdict && { verdict, ...getVerdictLayout({ kanji, strokes, verdict, size }) },
+    [kanji, strokes, verdict, size],
+  );
+  const hasOrderMarks = step === 1 && !verdict && !playback;
+  const orderMarks = { strokes: kanji.strokes, nextStrokeIndex: strokes.length + 1 };
+
+  return (
+    <>
+      <WritingCanvas
+        size={size}
+        strokes={strokes}
+        errors={verdict?.errors}
+        onStrokeStart={session.startStroke}
+        onStrokeEnd={session.addStroke}
+        onStrokeCancel={session.cancelStroke}
+        onTouchChange={onTouchChange}
+        foreground={
+          <>
+            {hasOrderMarks && <StrokeArrows {...orderMarks} />}
+            {marking && (
+              <VerdictMark result={marking.verdict.result} rect={marking.mark} size={size} />
+            )}
+            {playback && <PlaybackLayer key={playback.id} session={session} />}
+          </>
+        }
+      >
+        {step !== 3 && (
+          <TracingModel
+            strokes={kanji.strokes}
+            nextStroke={hasOrderMarks ? kanji.strokes[strokes.length] : undefined}
+          />
+        )}
+        {marking && (
+          <ErrorAnnotations
+            kanji={kanji}
+            verdict={marking.verdict}
+            bubbles={marking.bubbles}
+            size={size}
+          />
+        )}
+      </WritingCanvas>
+      {hasOrderMarks && <StrokeNumbers {...orderMarks} size={size} />}
+      {marking && (
+        <VerdictOverlay {...marking} playback={playback} onReplay={session.replayError} />
+      )}
+    </>
+  );
+}

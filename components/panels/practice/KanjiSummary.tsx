@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { practiceStrings } from '../../../constants/strings/practice';
+import { colors, spacing, textSizes } from '../../../constants/theme';
+import { selectHeaderReadings } from '../../../lib/kanji/selectHeaderReadings';
+import type { Size } from '../../../lib/layout/rect';
+import type { Kanji } from '../../../types/kanji';
+import { AppText } from '../../ui/AppText';
+import { FittedText } from '../../ui/FittedText';
+import { GlyphText } from '../../ui/GlyphText';
+
+/** `width` and `height` are the space that the summary must fit, in points. */
+interface KanjiSummaryProps extends Size {
+  kanji: Kanji;
+}
+
+const GLYPH_HEIGHT_FRACTION = 0.76;
+const MIN_LARGE_HEIGHT = 64;
+
+/** The character with its elementary-school readings, stroke count and radical. */
+export function KanjiSummary({ kanji, width, height }: KanjiSummaryProps): ReactElement {
+  const glyphSize = Math.round(GLYPH_HEIGHT_FRACTION * height);
+  const readingSize = height >= MIN_LARGE_HEIGHT ? 'subtitle' : 'label';
+  const textWidth = width - glyphSize - spacing.md;
+  const readings = selectHeaderReadings(kanji, textWidth / textSizes[readingSize].fontSize);
+
+  return (
+    <View accessible role="heading" style={styles.row}>
+      <GlyphText fontSize={glyphSize}>{kanji.id}</GlyphText>
+      <View style={{ maxWidth: textWidth }}>
+        <FittedText size={readingSize} font="handwriting">
+          {readings.join(practiceStrings.readingSeparator)}
+        </FittedText>
+        <FittedText size="small" color={colors.textMuted}>
+          {`${practiceStrings.formatStrokeCount(kanji.strokeCount)}   ${practiceStrings.radical} `}
+          <AppText size="small" font="handwriting" color={colors.textMuted}>
+            {kanji.radical}
+          </AppText>
+        </FittedText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

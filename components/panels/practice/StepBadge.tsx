@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, practicePalettes, radii } from '../../../constants/theme';
+import type { PracticeView } from '../../../types/practice';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+
+interface StepBadgeProps {
+  view: PracticeView;
+  isPassed: boolean;
+  isSelected: boolean;
+}
+
+/** The disc before a segment's label: the step's number, a check once passed, or a book. */
+export function StepBadge({ view, isPassed, isSelected }: StepBadgeProps): ReactElement {
+  const isFilled = isPassed || isSelected;
+  const backgroundColor = isFilled ? practicePalettes[view].accent : colors.surface;
+  const color = isFilled ? colors.textOnAccent : colors.textMuted;
+  return (
+    <View style={[styles.disc, { backgroundColor }]}>
+      {isPassed || view === 'knowledge' ? (
+        <Icon name={isPassed ? 'checkmark-sharp' : 'book'} size={16} color={color} />
+      ) : (
+        <AppText font="bold" color={color} allowFontScaling={false} style={styles.digit}>
+          {view}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** Marks a passed step where the segment has no room for a `StepBadge`. */
+export function CornerCheck({ color }: { color: string }): ReactElement {
+  return (
+    <View style={styles.corner}>
+      <Icon name="checkmark-circle" size={14} color={color} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
+  // Digits sit below the middle of this font's line box.
+  digit: { marginBottom: 2 },
+  corner: { position: 'absolute', top: '54%', left: '50%', marginLeft: 21 },
+});

@@ -1,0 +1,82 @@
+import { useMemo, useReducer, useState } from 'react';
+
+import { gradeAttempt } from '../lib/grading/gradeAttempt';
+import {
+  INITIAL_WRITING_STATE,
+  reduceWritingState,
+  type WritingState,
+} from '../lib/ink/writingSession';
+import type { GradingError, Verdict } from '../types/grading';
+import type { InkStroke } from '../types/ink';
+import type { Kanji } from '../types/kanji';
+import type { Step } from '../types/practice';
+import { useAppContext } from './AppProvider';
+import { useAppStore } from './useAppStore';
+
+interface WritingActions {
+  startStroke: () => void;
+  addStroke: (stroke: InkStroke) => void;
+  cancelStroke: () => void;
+  undoStroke: () => void;
+  clearInk: () => void;
+  showOrder: () => void;
+  replayError: (error: GradingError) => void;
+  stopPlayback: () => void;
+}
+
+export interface WritingSession extends WritingState, WritingActions {
+  kanji: Kanji;
+  step: Step;
+  /** Grades the ink, records the attempt, plays the haptic and shows the verdict. */
+  checkInk: () => Verdict;
+}
+
+/** Calls `onChange` during the render in which `value` changes, so that no stale frame commits. */
+function useChangeDuringRender<Value>(value: Value, onChange: () => void): void {
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    onChange();
+  }
+}
+
+/** The ink and verdict of one square. They reset when `kanji` or `step` changes. */
+export function useWritingSession(kanji: Kanji, step: Step): WritingSession {
+  const { store, playHaptic } = useAppContext();
+  const settings = useAppStore((state) => state.settings);
+  const hasProgress = useAppStore((state) => Object.keys(state.progress).length > 0);
+  const [state, dispatch] = useReducer(reduceWritingState, INITIAL_WRITING_STATE);
+
+  useChangeDuringRender(`${kanji.id}:${step}`, () => dispatch({ type: 'reset' }));
+  useChangeDuringRender(settings, () => dispatch({ type: 'dismissVerdict' }));
+  useChangeDuringRender(hasProgress, () => {
+    if (!hasProgress) dispatch({ type: 'reset' });
+  });
+
+  const actions = useMemo<WritingActions>(
+    () => ({
+      startStroke: () => dispatch({ type: 'startStroke' }),
+      addStroke: (stroke) => dispatch({ type: 'addStroke', stroke }),
+      cancelStroke: () => dispatch({ type: 'cancelStroke' }),
+      undoStroke: () => dispatch({ type: 'undoStroke' }),
+      clearInk: () => dispatch({ type: 'clearInk' }),
+      showOrder: () => dispatch({ type: 'startPlayback' }),
+      replayError: (error) => dispatch({ type: 'startPlayback', error }),
+      stopPlayback: () => dispatch({ type: 'stopPlayback' }),
+    }),
+    [],
+  );
+
+  function checkInk(): Verdict {
+    const { strokes } = state;
+    const verdict = gradeAttempt({ kanji, strokes, step, settings });
+    const errors = verdict.errors.map(({ strokeIndex, kind }) => ({ strokeIndex, kind }));
+    const { result } = verdict;
+    store.getState().recordAttempt({ kanjiId: kanji.id, step, strokes, result, errors });
+    dispatch({ type: 'showVerdict', verdict });
+    playHaptic(result);
+    return verdict;
+  }
+
+  return { ...state, ...actions, kanji, step, checkInk };
+}
