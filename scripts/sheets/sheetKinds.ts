@@ -4,7 +4,7 @@ import { GRID_SIZE } from '../../constants/grid';
 import { colors, palettes } from '../../constants/theme';
 import {
   ARROW_LINE_WIDTH,
-  getArrow,
+  getArrows,
   NUMBER_FONT_SCALE,
   NUMBER_RADIUS,
 } from '../../lib/ink/annotations';
@@ -32,7 +32,7 @@ const ENDING_COLORS: Record<Stroke['ending'], string> = {
 };
 
 export function sampleModelStroke(stroke: Stroke): NibSample[] {
-  return getNibSamples(getCentreLine(new svgPathProperties(stroke.path)), stroke);
+  return getNibSamples(getCentreLine(new svgPathProperties(stroke.path), stroke), stroke);
 }
 
 function drawEndingsCell(painter: SheetPainter, { id, strokes }: Kanji): void {
@@ -52,12 +52,15 @@ function drawEndingsCell(painter: SheetPainter, { id, strokes }: Kanji): void {
 }
 
 function drawStepOneCell(painter: SheetPainter, { strokes }: Kanji): void {
-  const sampledStrokes = strokes.map(sampleModelStroke);
+  const sampledStrokes = strokes.map((stroke) => ({
+    ...stroke,
+    centreLine: sampleModelStroke(stroke),
+  }));
   const color = colors.modelAnnotation;
-  for (const samples of sampledStrokes) {
-    painter.drawPolyline(getNibOutline(samples), { color: colors.model });
+  for (const { centreLine } of sampledStrokes) {
+    painter.drawPolyline(getNibOutline(centreLine), { color: colors.model });
   }
-  for (const { shaft, head } of sampledStrokes.map(getArrow)) {
+  for (const { shaft, head } of getArrows(sampledStrokes)) {
     painter.drawPolyline(shaft, { color, lineWidth: ARROW_LINE_WIDTH });
     painter.drawPolyline(head, { color, lineWidth: ARROW_LINE_WIDTH });
   }

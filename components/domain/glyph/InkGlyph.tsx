@@ -14,24 +14,25 @@ interface InkGlyphProps {
   color?: string;
 }
 
-/** The child's writing. */
-export function InkGlyph({
-  strokes,
-  errors = [],
-  color = colors.ink,
-}: InkGlyphProps): ReactElement {
+/** Returns the colour of the written stroke with the 1-based `strokeIndex`. */
+export function getInkColor(
+  strokeIndex: number,
+  errors: readonly StrokeError[],
+  color: string = colors.ink,
+): string {
   // The index of a `missing` error is a model stroke's.
-  const wrongStrokeIndices = errors
-    .filter(({ kind }) => kind !== 'missing')
-    .map(({ strokeIndex }) => strokeIndex);
+  const isWrong = errors.some(
+    (error) => error.kind !== 'missing' && error.strokeIndex === strokeIndex,
+  );
+  return isWrong ? palettes.fail.accent : color;
+}
+
+/** The child's writing. */
+export function InkGlyph({ strokes, errors = [], color }: InkGlyphProps): ReactElement {
   return (
     <>
       {strokes.map((stroke, index) => (
-        <Path
-          key={index}
-          path={getInkPath(stroke)}
-          color={wrongStrokeIndices.includes(index + 1) ? palettes.fail.accent : color}
-        />
+        <Path key={index} path={getInkPath(stroke)} color={getInkColor(index + 1, errors, color)} />
       ))}
     </>
   );

@@ -1,25 +1,17 @@
-import { Path, Skia } from '@shopify/react-native-skia';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import {
   Easing,
   ReduceMotion,
   useAnimatedReaction,
-  useDerivedValue,
   useSharedValue,
   withTiming,
-  type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { getPartialNibOutline } from '../../../lib/ink/nibOutline';
-import {
-  getPlaybackTimeline,
-  getWrittenFraction,
-  type StrokeTiming,
-} from '../../../lib/ink/playbackTimeline';
+import { getPlaybackTimeline } from '../../../lib/ink/playbackTimeline';
 import type { AffineTransform } from '../../../types/geometry';
 import type { Stroke } from '../../../types/stroke';
-import { getModelSamples } from './glyphPaths';
+import { AnimatedStroke } from './AnimatedStroke';
 import { TransformGroup } from './TransformGroup';
 
 interface PlaybackCallbacks {
@@ -38,35 +30,6 @@ interface StrokeAnimationProps extends PlaybackCallbacks {
   isSlow?: boolean;
   /** Positions the model on the child's character. */
   transform?: AffineTransform;
-}
-
-interface AnimatedStrokeProps {
-  stroke: Stroke;
-  timing: StrokeTiming;
-  elapsedMs: SharedValue<number>;
-  color: string;
-  finishedColor: string;
-}
-
-function AnimatedStroke({
-  stroke,
-  timing,
-  elapsedMs,
-  color,
-  finishedColor,
-}: AnimatedStrokeProps): ReactElement {
-  const writtenFraction = useDerivedValue(() => getWrittenFraction(timing, elapsedMs.get()));
-  const samples = getModelSamples(stroke);
-  // Depends on `writtenFraction` alone, so only the stroke being written is rebuilt each frame.
-  const outline = useDerivedValue(() =>
-    Skia.PathBuilder.Make()
-      .addPoly(getPartialNibOutline(samples, writtenFraction.get()), true)
-      .build(),
-  );
-  const currentColor = useDerivedValue(() =>
-    elapsedMs.get() < timing.pauseEndMs ? color : finishedColor,
-  );
-  return <Path path={outline} color={currentColor} />;
 }
 
 /** Writes `strokes` once, starting at mount, and leaves them drawn. A new `key` replays them. */

@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { colors } from '../../../constants/theme';
 import { ARROW_LINE_WIDTH } from '../../../lib/ink/annotations';
 import type { Stroke } from '../../../types/stroke';
-import { getArrowPath } from './glyphPaths';
+import { getArrowPaths } from './glyphPaths';
 
 interface StrokeArrowsProps {
+  /** All strokes of the character. */
   strokes: readonly Stroke[];
   /** 1-based. Its arrow is emphasized, and earlier strokes have none. */
   nextStrokeIndex: number;
@@ -15,6 +16,7 @@ interface StrokeArrowsProps {
 const EMPHASIS_SCALE = 1.35;
 
 export function StrokeArrows({ strokes, nextStrokeIndex }: StrokeArrowsProps): ReactElement {
+  const arrowPaths = getArrowPaths(strokes);
   // Reversed, so that the emphasized arrow lies on top.
   const unwrittenStrokes = strokes.filter(({ index }) => index >= nextStrokeIndex).reverse();
   return (
@@ -24,7 +26,7 @@ export function StrokeArrows({ strokes, nextStrokeIndex }: StrokeArrowsProps): R
         return (
           <Path
             key={stroke.index}
-            path={getArrowPath(stroke)}
+            path={arrowPaths[stroke.index - 1]}
             style="stroke"
             strokeWidth={ARROW_LINE_WIDTH * (isNext ? EMPHASIS_SCALE : 1)}
             strokeCap="round"

@@ -1,6 +1,6 @@
 import { Skia, type SkPath } from '@shopify/react-native-skia';
 
-import { getArrow } from '../../../lib/ink/annotations';
+import { getArrows } from '../../../lib/ink/annotations';
 import { getCentreLine, type PathMeasure } from '../../../lib/ink/centreLine';
 import { getInkOutline } from '../../../lib/ink/inkOutline';
 import { getNibOutline, type NibSample } from '../../../lib/ink/nibOutline';
@@ -37,7 +37,7 @@ function measurePath(svgPath: string): PathMeasure {
 }
 
 export const getModelSamples = memoizeByIdentity((stroke: Stroke): NibSample[] =>
-  getNibSamples(getCentreLine(measurePath(stroke.path)), stroke),
+  getNibSamples(getCentreLine(measurePath(stroke.path), stroke), stroke),
 );
 
 export const getModelPath = memoizeByIdentity((stroke: Stroke): SkPath =>
@@ -50,7 +50,12 @@ export const getInkPath = memoizeByIdentity((stroke: InkStroke): SkPath =>
   Skia.PathBuilder.Make().addPoly(getInkOutline(stroke), true).build(),
 );
 
-export const getArrowPath = memoizeByIdentity((stroke: Stroke): SkPath => {
-  const { shaft, head } = getArrow(getModelSamples(stroke));
-  return Skia.PathBuilder.Make().addPoly(shaft, false).addPoly(head, false).build();
+export const getArrowPaths = memoizeByIdentity((strokes: readonly Stroke[]): SkPath[] => {
+  const annotatedStrokes = strokes.map((stroke) => ({
+    centreLine: getModelSamples(stroke),
+    numberPosition: stroke.numberPosition,
+  }));
+  return getArrows(annotatedStrokes).map(({ shaft, head }) =>
+    Skia.PathBuilder.Make().addPoly(shaft, false).addPoly(head, false).build(),
+  );
 });

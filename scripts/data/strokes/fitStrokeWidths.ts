@@ -1,7 +1,8 @@
-import { getDistance, getPolylineLength } from '../../../lib/geometry/polyline';
+import { getDistance, getPolylineLength, thinPolyline } from '../../../lib/geometry/polyline';
 import type { NibSample } from '../../../lib/ink/nibOutline';
 import { roundCoordinate } from './samplePath';
 
+const SAMPLE_SPACING = 2;
 const MAX_WIDTH = 6;
 /** Total centre-line length, in units, above which all strokes of a character narrow. */
 const MAX_WIDTH_TOTAL_LENGTH = 280;
@@ -29,10 +30,11 @@ function getSeparatingWidth(first: NibSample[], second: NibSample[]): number {
 export function fitStrokeWidths(strokes: NibSample[][]): number[] {
   const totalLength = strokes.reduce((sum, samples) => sum + getPolylineLength(samples), 0);
   const baseWidth = MAX_WIDTH * Math.min(1, Math.sqrt(MAX_WIDTH_TOTAL_LENGTH / totalLength));
-  return strokes.map((samples) => {
+  const coarseStrokes = strokes.map((samples) => thinPolyline(samples, SAMPLE_SPACING));
+  return coarseStrokes.map((samples) => {
     const width = Math.min(
       baseWidth,
-      ...strokes.map((other) => getSeparatingWidth(samples, other)),
+      ...coarseStrokes.map((other) => getSeparatingWidth(samples, other)),
     );
     return roundCoordinate(Math.max(width, MIN_WIDTH_FRACTION * baseWidth));
   });

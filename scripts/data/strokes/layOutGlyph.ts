@@ -3,28 +3,53 @@ import { getCentreLine } from '../../../lib/ink/centreLine';
 import type { NibSample } from '../../../lib/ink/nibOutline';
 import { getNibSamples } from '../../../lib/ink/widthProfile';
 import type { Stroke } from '../../../types/stroke';
+import { fitInset } from './fitInset';
 import { fitStrokeWidths } from './fitStrokeWidths';
 import { getNumberPositions } from './positionNumbers';
 
 type SampledStroke = Pick<Stroke, 'points' | 'displayEnding'>;
+type StrokeSize = { width: number; startInset: number; endInset: number };
+
+const UNIT_SIZE: StrokeSize = { width: 1, startInset: 0, endInset: 0 };
 
 /** `points` stand in for the path, which is many times slower to measure. */
 function approximateNibSamples(
   { points, displayEnding }: SampledStroke,
-  width: number,
+  size: StrokeSize,
 ): NibSample[] {
-  const centreLine = getCentreLine({
+  const path = {
     getTotalLength: () => getPolylineLength(points),
-    getPointAtLength: (distance) => getPointAtLength(points, distance),
+    getPointAtLength: (distance: number) => getPointAtLength(points, distance),
+  };
+  return getNibSamples(getCentreLine(path, size), { displayEnding, ...size });
+}
+
+function fitSizes(strokes: SampledStroke[]): StrokeSize[] {
+  const widths = fitStrokeWidths(strokes.map((stroke) => approximateNibSamples(stroke, UNIT_SIZE)));
+  const sampledStrokes = strokes.map((stroke, index) =>
+    approximateNibSamples(stroke, { ...UNIT_SIZE, width: widths[index] }),
+  );
+  return sampledStrokes.map((samples, index) => {
+    const { points, displayEnding } = strokes[index];
+    const otherStrokes = sampledStrokes.filter((other) => other !== samples);
+    return {
+      width: widths[index],
+      startInset: fitInset(points[0], samples, otherStrokes),
+      endInset:
+        displayEnding === 'stop'
+          ? fitInset(points[points.length - 1], [...samples].reverse(), otherStrokes)
+          : 0,
+    };
   });
-  return getNibSamples(centreLine, { displayEnding, width });
 }
 
 /** Returns the drawing properties of each stroke that depend on the character's other strokes. */
-export function layOutGlyph(strokes: SampledStroke[]): Pick<Stroke, 'width' | 'numberPosition'>[] {
-  const widths = fitStrokeWidths(strokes.map((stroke) => approximateNibSamples(stroke, 1)));
+export function layOutGlyph(
+  strokes: SampledStroke[],
+): (StrokeSize & Pick<Stroke, 'numberPosition'>)[] {
+  const sizes = fitSizes(strokes);
   const numberPositions = getNumberPositions(
-    strokes.map((stroke, index) => approximateNibSamples(stroke, widths[index])),
+    strokes.map((stroke, index) => approximateNibSamples(stroke, sizes[index])),
   );
-  return widths.map((width, index) => ({ width, numberPosition: numberPositions[index] }));
+  return sizes.map((size, index) => ({ ...size, numberPosition: numberPositions[index] }));
 }

@@ -1,30 +1,37 @@
 import { GRID_SIZE } from '../../../constants/grid';
-import { getDistance, getTurnAngle } from '../../../lib/geometry/polyline';
-import { getArrow, NUMBER_RADIUS } from '../../../lib/ink/annotations';
+import { getDistance, getTurnAngle, interpolatePoint } from '../../../lib/geometry/polyline';
+import { getEntry, hasRoomForArrow, NUMBER_RADIUS } from '../../../lib/ink/annotations';
 import type { NibSample } from '../../../lib/ink/nibOutline';
 import type { Point } from '../../../types/geometry';
+import { roundCoordinate } from './samplePath';
 
 interface Candidate extends Point {
   cost: number;
 }
 
-/** Candidates lie on a grid of this step, within `SEARCH_RADIUS` of the stroke's start. In units. */
-const SEARCH_STEP = 0.5;
-const SEARCH_RADIUS = 13;
+/** Candidates lie on rings around the stroke's start. All lengths are in units. */
+const RING_RADII = [1, 2.5, 4, 5, 5.75, 6.5, 7.5, 9];
+const RING_POINT_COUNT = 24;
+/** Nothing farther than this from a stroke's start affects its number. */
+const SEARCH_RADIUS = 16;
 const EDGE_MARGIN = NUMBER_RADIUS + 1;
-const MIN_NUMBER_DISTANCE = 2 * NUMBER_RADIUS + 0.3;
-/** Clear space sought between a number and a stroke, in units. */
+const MIN_NUMBER_DISTANCE = 2 * NUMBER_RADIUS + 0.1;
 const STROKE_CLEARANCE = 0.4;
-/** A number is this many units nearer to its own stroke's entry than to any other's. */
-const AMBIGUITY_MARGIN = 1.5;
-const REFINEMENT_PASS_COUNT = 3;
+const ARROW_CLEARANCE = 0.6;
+/** A number in line behind a stroke reads as that stroke's, so its entry extends this far back. */
+const LEAD_IN_LENGTH = 4;
+const CORNER_RADIUS = 4.5;
+/** A number should be this much nearer to its own stroke's entry than to any other's. */
+const AMBIGUITY_MARGIN = 2.5;
+const REFINEMENT_PASS_COUNT = 2;
 
 /** Costs are relative to one unit of distance from the stroke's start. */
 const COST_WEIGHTS = {
-  perDegreeOffAxis: 0.012,
-  perUnitOverStroke: 1.6,
-  perUnitOverEntry: 7,
-  perUnitOfAmbiguity: 12,
+  perDegreeOffAxis: 0.035,
+  perUnitOverOwnStroke: 1.7,
+  perUnitOverOtherStroke: 1.5,
+  perUnitOverArrow: 8,
+  perUnitOfAmbiguity: 8,
 };
 
 function getNearestDistance(position: Point, points: Point[]): number {
@@ -42,49 +49,68 @@ function getOverlapDepth(position: Point, samples: NibSample[]): number {
   );
 }
 
-function getGridPoints(centre: Point): Point[] {
-  const points: Point[] = [];
-  for (let x = EDGE_MARGIN; x <= GRID_SIZE - EDGE_MARGIN; x += SEARCH_STEP) {
-    if (Math.abs(x - centre.x) > SEARCH_RADIUS) continue;
-    for (let y = EDGE_MARGIN; y <= GRID_SIZE - EDGE_MARGIN; y += SEARCH_STEP) {
-      if (getDistance({ x, y }, centre) <= SEARCH_RADIUS) points.push({ x, y });
-    }
-  }
-  return points;
-}
-
-/** A stroke's entry is the part from its start to the tip of its arrow. */
-function getEntry(samples: NibSample[]): Point[] {
-  return [samples[0], ...getArrow(samples).shaft];
-}
-
-/** Returns the possible positions of one stroke's number, cheapest first. */
-function rankCandidates(strokes: NibSample[][], strokeIndex: number): Candidate[] {
-  const [start, second] = strokes[strokeIndex];
-  const isInRange = (point: Point): boolean =>
-    getDistance(point, start) < SEARCH_RADIUS + 3 * NUMBER_RADIUS;
-  const nearbyStrokes = strokes.map((samples) => samples.filter(isInRange));
-  const ownEntry = getEntry(strokes[strokeIndex]);
-  const otherEntries = strokes.flatMap((samples, index) =>
-    index === strokeIndex ? [] : getEntry(samples).filter(isInRange),
-  );
-  const getCost = (position: Point): number => {
-    const ownDistance = getNearestDistance(position, ownEntry);
-    const otherDistance = getNearestDistance(position, otherEntries);
-    const strokeOverlap = nearbyStrokes.reduce(
-      (sum, samples) => sum + getOverlapDepth(position, samples),
-      0,
+/** Returns, for each stroke, the points beside which a number reads as that stroke's. */
+export function getNumberAnchors(centreLines: Point[][]): Point[][] {
+  return centreLines.map((centreLine, index) => {
+    const [start, second] = centreLine;
+    // Left of the corner of 口 is in line with the second stroke, but drill books number the first there.
+    const isSecondAtCorner = centreLines
+      .slice(0, index)
+      .some(([otherStart]) => getDistance(start, otherStart) < CORNER_RADIUS);
+    const leadIn = [1, 0.5].map((fraction) =>
+      interpolatePoint(start, second, (-fraction * LEAD_IN_LENGTH) / getDistance(start, second)),
     );
-    const entryOverlap = Math.max(0, NUMBER_RADIUS + 0.8 - Math.min(ownDistance, otherDistance));
+    return [...(isSecondAtCorner ? [] : leadIn), ...getEntry(centreLine)];
+  });
+}
+
+function getRingPoints([start, second]: Point[]): Point[] {
+  const heading = Math.atan2(second.y - start.y, second.x - start.x);
+  return RING_RADII.flatMap((radius) =>
+    Array.from({ length: RING_POINT_COUNT }, (_, step) => {
+      const angle = heading + (2 * Math.PI * step) / RING_POINT_COUNT;
+      return {
+        x: roundCoordinate(start.x + radius * Math.cos(angle)),
+        y: roundCoordinate(start.y + radius * Math.sin(angle)),
+      };
+    }),
+  ).filter(({ x, y }) => Math.min(x, y, GRID_SIZE - x, GRID_SIZE - y) >= EDGE_MARGIN);
+}
+
+/** Returns the possible positions of the number of `strokes[index]`, cheapest first. */
+function rankCandidates(strokes: NibSample[][], anchors: Point[][], index: number): Candidate[] {
+  const stroke = strokes[index];
+  const otherStrokes = strokes.filter((other) => other !== stroke);
+  const [start, second] = stroke;
+  const isSearched = (point: Point, pointIndex: number): boolean =>
+    pointIndex % 2 === 0 && getDistance(point, start) < SEARCH_RADIUS;
+  const ownEntry = getEntry(stroke);
+  const ownAnchors = anchors[index];
+  const ownSamples = stroke.filter(isSearched);
+  const otherAnchors = anchors.flatMap((other) =>
+    other === ownAnchors ? [] : other.filter(isSearched),
+  );
+  const otherArrows = otherStrokes.flatMap((other) => getEntry(other).slice(2).filter(isSearched));
+  const otherSamples = otherStrokes.flatMap((other) => other.filter(isSearched));
+  const getCost = (position: Point): number => {
+    const turnAngle = Math.abs(getTurnAngle(position, start, second));
+    const arrowOverlap =
+      NUMBER_RADIUS + ARROW_CLEARANCE - getNearestDistance(position, otherArrows);
+    const ambiguity =
+      AMBIGUITY_MARGIN +
+      getNearestDistance(position, ownAnchors) -
+      getNearestDistance(position, otherAnchors);
     return (
       getDistance(position, start) +
-      COST_WEIGHTS.perDegreeOffAxis * Math.abs(getTurnAngle(position, start, second)) +
-      COST_WEIGHTS.perUnitOverStroke * strokeOverlap +
-      COST_WEIGHTS.perUnitOverEntry * entryOverlap +
-      COST_WEIGHTS.perUnitOfAmbiguity * Math.max(0, ownDistance + AMBIGUITY_MARGIN - otherDistance)
+      COST_WEIGHTS.perDegreeOffAxis * Math.min(turnAngle, 180 - turnAngle) +
+      COST_WEIGHTS.perUnitOverOwnStroke * getOverlapDepth(position, ownSamples) +
+      COST_WEIGHTS.perUnitOverOtherStroke * getOverlapDepth(position, otherSamples) +
+      COST_WEIGHTS.perUnitOverArrow * Math.max(0, arrowOverlap) +
+      COST_WEIGHTS.perUnitOfAmbiguity * Math.max(0, ambiguity)
     );
   };
-  return getGridPoints(start)
+  return getRingPoints(stroke)
+    .filter((position) => hasRoomForArrow(ownEntry, position))
     .map(({ x, y }) => ({ x, y, cost: getCost({ x, y }) }))
     .sort((first, other) => first.cost - other.cost);
 }
@@ -106,7 +132,8 @@ function getTotalCost(candidates: Candidate[]): number {
 
 /** Returns the centre of each stroke's number in Step 1. */
 export function getNumberPositions(strokes: NibSample[][]): Point[] {
-  const rankings = strokes.map((_, index) => rankCandidates(strokes, index));
+  const anchors = getNumberAnchors(strokes);
+  const rankings = strokes.map((_, index) => rankCandidates(strokes, anchors, index));
   let order = strokes.map((_, index) => index);
   let best = chooseCandidates(rankings, order);
   // Each stroke in turn tries choosing first, and keeps that priority if the total cost falls.
