@@ -1,7 +1,13 @@
 import type { Kanji } from '../../types/kanji';
 import type { SortMode } from '../../types/settings';
 
-type Comparator = (first: Kanji, second: Kanji) => number;
+/** The key is computed once per kanji, because `normalize` is a native call on Hermes. */
+interface SortEntry {
+  kanji: Kanji;
+  collationKey: string;
+}
+
+type Comparator = (first: SortEntry, second: SortEntry) => number;
 
 const VOICING_MARKS = /[\u3099\u309a]/g;
 const SMALL_KANA = /[ぁぃぅぇぉっゃゅょ]/g;
@@ -21,12 +27,13 @@ function compareText(first: string, second: string): number {
 }
 
 const compareReadings: Comparator = (first, second) =>
-  compareText(getCollationKey(first.sortReading), getCollationKey(second.sortReading)) ||
-  compareText(first.sortReading, second.sortReading);
+  compareText(first.collationKey, second.collationKey) ||
+  compareText(first.kanji.sortReading, second.kanji.sortReading);
 
-const compareStrokeCounts: Comparator = (first, second) => first.strokeCount - second.strokeCount;
+const compareStrokeCounts: Comparator = (first, second) =>
+  first.kanji.strokeCount - second.kanji.strokeCount;
 
-const compareRadicals: Comparator = (first, second) =>
+const compareRadicals: Comparator = ({ kanji: first }, { kanji: second }) =>
   first.radicalStrokes - second.radicalStrokes ||
   first.radicalNumber - second.radicalNumber ||
   compareText(first.radical, second.radical);
@@ -39,5 +46,8 @@ const COMPARATORS: Record<SortMode, Comparator> = {
 
 /** Returns a sorted copy. The sort is stable, so ties keep the order of `kanjiList`. */
 export function sortKanji(kanjiList: readonly Kanji[], sortMode: SortMode): Kanji[] {
-  return [...kanjiList].sort(COMPARATORS[sortMode]);
+  return kanjiList
+    .map((kanji) => ({ kanji, collationKey: getCollationKey(kanji.sortReading) }))
+    .sort(COMPARATORS[sortMode])
+    .map(({ kanji }) => kanji);
 }
