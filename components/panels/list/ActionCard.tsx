@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, type Palette, radii, shadows, spacing } from '../../../constants/theme';
+import type { Label } from '../../../types/label';
+import { AppText } from '../../ui/AppText';
+import { CaptionedLabel, formatLabel } from '../../ui/CaptionedLabel';
+import { GlyphText } from '../../ui/GlyphText';
+import { Icon, type IconName } from '../../ui/Icon';
+import { PressableSurface } from '../../ui/PressableSurface';
+
+const SYMBOL_SIZES = { large: 44, regular: 40, small: 26 };
+
+/** `large` shows the description, `regular` omits it, and `small` stacks symbol and label. */
+export type ActionCardSize = keyof typeof SYMBOL_SIZES;
+
+interface ActionCardProps {
+  symbol: { kanjiId: string } | { icon: IconName };
+  label: Label;
+  description: string;
+  palette: Palette;
+  size: ActionCardSize;
+  /** The card shares its row's full width. */
+  isStretched: boolean;
+  onPress: () => void;
+}
+
+export function ActionCard({
+  symbol,
+  label,
+  description,
+  palette,
+  size,
+  isStretched,
+  onPress,
+}: ActionCardProps): ReactElement {
+  const symbolSize = SYMBOL_SIZES[size];
+  const detail = 'kanjiId' in symbol ? `${symbol.kanjiId} ${description}` : description;
+  return (
+    <PressableSurface
+      accessibilityLabel={`${formatLabel(label)} ${detail}`}
+      onPress={onPress}
+      style={[
+        styles.card,
+        size === 'small' ? styles.stack : styles.row,
+        isStretched && styles.fill,
+      ]}
+    >
+      <View style={[styles.symbol, { height: symbolSize * 1.2 }]}>
+        {'kanjiId' in symbol ? (
+          <GlyphText fontSize={symbolSize}>{symbol.kanjiId}</GlyphText>
+        ) : (
+          <Icon name={symbol.icon} size={symbolSize * 0.9} color={palette.accent} />
+        )}
+      </View>
+      {size === 'large' && (
+        <View style={styles.text}>
+          <CaptionedLabel label={label} layout="inline" />
+          <AppText size="small" color={colors.textMuted}>
+            {description}
+          </AppText>
+        </View>
+      )}
+      {size === 'regular' && <CaptionedLabel label={label} />}
+      {size === 'small' ? (
+        <CaptionedLabel label={label} layout="centred" size="caption" color={palette.accent} />
+      ) : (
+        <View style={[styles.arrow, { backgroundColor: palette.accent }]}>
+          <Icon name="arrow-forward" size={18} color={colors.textOnAccent} />
+        </View>
+      )}
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.xl,
+    backgroundColor: colors.surface,
+    ...shadows.card,
+  },
+  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg },
+  stack: { minWidth: 74, paddingVertical: spacing.sm, paddingHorizontal: spacing.xs },
+  fill: { flex: 1 },
+  symbol: { justifyContent: 'center' },
+  text: { gap: spacing.xxs },
+  arrow: { padding: spacing.sm, borderRadius: radii.full },
+});

@@ -1,0 +1,48 @@
+import { useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useAppStore } from '../../../hooks/useAppStore';
+import { filterKanji, type KanjiFilter } from '../../../lib/kanji/filterKanji';
+import { searchKanji } from '../../../lib/kanji/searchKanji';
+import { sortKanji } from '../../../lib/kanji/sortKanji';
+import type { Kanji } from '../../../types/kanji';
+
+export interface ListCriteria {
+  query: string;
+  filter: KanjiFilter;
+  /** The kanji that match `query`, sorted. */
+  matches: Kanji[];
+  /** The `matches` that pass `filter`. Its identity changes only with its contents. */
+  visibleKanji: Kanji[];
+  /** Also removes the filter, so that a search covers every kanji. */
+  changeQuery: (query: string) => void;
+  changeFilter: (filter: KanjiFilter) => void;
+}
+
+/** The query and the filter last while the app runs, and are never stored. */
+export function useListCriteria(): ListCriteria {
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<KanjiFilter>('all');
+  const sortMode = useAppStore((state) => state.settings.sortMode);
+  const matches = useMemo(() => sortKanji(searchKanji(query), sortMode), [query, sortMode]);
+  const visibleKanji = useAppStore(
+    useShallow((state) => filterKanji(matches, filter, state.progress)),
+  );
+  const isNewFlowerHidden = useAppStore(
+    ({ newFlowerKanjiId }) =>
+      newFlowerKanjiId !== null && !visibleKanji.some((kanji) => kanji.id === newFlowerKanjiId),
+  );
+
+  // A new flower is always shown. The filter goes first, so that a homework query can remain.
+  if (isNewFlowerHidden) {
+    if (filter === 'all') setQuery('');
+    else setFilter('all');
+  }
+
+  function changeQuery(newQuery: string): void {
+    setQuery(newQuery);
+    setFilter('all');
+  }
+
+  return { query, filter, matches, visibleKanji, changeQuery, changeFilter: setFilter };
+}
