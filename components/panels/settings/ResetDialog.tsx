@@ -1,0 +1,68 @@
+import { type ReactElement, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { resetStrings, settingsStrings } from '../../../constants/strings/settings';
+import { shellStrings } from '../../../constants/strings/shell';
+import { palettes } from '../../../constants/theme';
+import { useAppContext } from '../../../hooks/AppProvider';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { countFlowers } from '../../../lib/progress/progressRules';
+import { Button } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
+import { HoldButton } from '../../ui/HoldButton';
+
+const APPEARANCES = {
+  confirming: { icon: 'trash-outline', palette: palettes.fail },
+  done: { icon: 'checkmark', palette: palettes.pass },
+  failed: { icon: 'warning-outline', palette: palettes.amber },
+} as const;
+
+export function ResetDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const { playHaptic } = useAppContext();
+  const resetProgress = useAppStore((state) => state.resetProgress);
+  const flowerCount = useAppStore((state) => countFlowers(state.progress));
+  const [status, setStatus] = useState<keyof typeof APPEARANCES>('confirming');
+  const [isResetting, setIsResetting] = useState(false);
+
+  async function confirmReset(): Promise<void> {
+    playHaptic('reset');
+    setIsResetting(true);
+    const outcome = (await resetProgress()) ? 'done' : 'failed';
+    setIsResetting(false);
+    setStatus(outcome);
+    AccessibilityInfo.announceForAccessibility(resetStrings.titles[outcome].text);
+  }
+
+  /** A started reset cannot be cancelled, and closing would hide its outcome. */
+  function closeUnlessResetting(): void {
+    if (!isResetting) onClose();
+  }
+
+  return (
+    <Dialog
+      {...APPEARANCES[status]}
+      title={resetStrings.titles[status]}
+      message={
+        status === 'confirming'
+          ? resetStrings.formatWarning(flowerCount)
+          : resetStrings.outcomeMessages[status]
+      }
+      onRequestClose={closeUnlessResetting}
+    >
+      {status !== 'done' && (
+        <HoldButton
+          label={resetStrings.hold}
+          holdingLabel={resetStrings.holding}
+          actionLabel={settingsStrings.reset}
+          onConfirm={confirmReset}
+          disabled={isResetting}
+        />
+      )}
+      <Button
+        label={status === 'confirming' ? resetStrings.cancel : shellStrings.close}
+        onPress={onClose}
+        disabled={isResetting}
+      />
+    </Dialog>
+  );
+}
