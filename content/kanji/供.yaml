@@ -14,4 +14,4 @@ origin: 「共（キョウ）」は両手で物をささげ持つ形で、音も
 components:
   - { strokeRanges: [[1, 2]], role: meaning, label: 人 }
   - { strokeRanges: [[3, 8]], role: sound, label: キョウ }
-writingHint: 右側は、横、たて、たて、横の順。6画目の横画を長くしよう。
+writingHint: 右側は、横、たて、たて、横の順に書いてから、下の二画に進もう。

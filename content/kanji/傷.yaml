@@ -15,4 +15,4 @@ origin: 右の部分はショウという音を表し、矢で受けたきずの
 components:
   - { strokeRanges: [[1, 2]], role: meaning, label: 人 }
   - { strokeRanges: [[3, 13]], role: sound, label: ショウ }
-writingHint: 右下は「易」ではないよ。「日」の下の横画（9画目）をわすれずに。
+writingHint: 右下は「易」より一画多く、「日」の下に横画（9画目）が入るよ。

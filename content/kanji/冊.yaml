@@ -13,4 +13,4 @@ origin: 文字を書いた細長い竹や木のふだをならべて、ひもで
 components:
   - { strokeRanges: [[1, 4]], role: picture, label: 竹のふだ }
   - { strokeRanges: [[5, 5]], role: picture, label: ひも }
-writingHint: 横画は最後の5画目。ひもを通すように、左右につき出そう。
+writingHint: 横画は最後の5画目で、ひもを通すように左から右へつらぬこう。

@@ -12,4 +12,4 @@ origin: 上の部分はケンという音を表す。昔、木のふだに「刀
 components:
   - { strokeRanges: [[1, 6]], role: sound, label: ケン }
   - { strokeRanges: [[7, 8]], role: meaning, label: 刀 }
-writingHint: 下は「力」ではなく「刀」。8画目は上につき出さないよ。
+writingHint: 下は「刀」で、8画目を上につき出すと「力」になるよ。

@@ -13,4 +13,4 @@ origin: 音を表す「亥（ガイ→コク）」とりっとうで、刀でほ
 components:
   - { strokeRanges: [[1, 6]], role: sound, label: コク }
   - { strokeRanges: [[7, 8]], role: meaning, label: 刀 }
-writingHint: 3画目は折れる画。そのあと、左はらいを二本書いてから点を打つよ。
+writingHint: 折れる3画目のあとは、左はらいを二本書いてから点を打とう。

@@ -15,4 +15,4 @@ origin: りっとうは刀、「害（ガイ→カツ）」は音を表す。刀
 components:
   - { strokeRanges: [[1, 10]], role: sound, label: カツ }
   - { strokeRanges: [[11, 12]], role: meaning, label: 刀 }
-writingHint: うかんむりの下の横画は三本。一本書いたら、次はたて（5画目）だよ。
+writingHint: うかんむりの下は、横、たて（5画目）、横、横の順に書こう。

@@ -11,4 +11,4 @@ origin: 左はトラとイノシシが争う形で、音も表すという説が
 components:
   - { strokeRanges: [[1, 13]], role: sound, label: ゲキ }
   - { strokeRanges: [[14, 15]], role: meaning, label: 刀 }
-writingHint: 1画目は短いたて画。左下は、「家」の下の部分と同じ形だよ。
+writingHint: 書き始めは短いたて画で、その右の横画が2画目だよ。

@@ -10,8 +10,8 @@ usages:
   - 勤[きん]務[む]
   - 勤[きん]勉[べん]
   - 勤[つと]める
-origin: 左の部分はキンという音を表す。「力」と合わせて、力を出しきって仕事にはげむことを表す。
+origin: 「力」を出しきって、仕事にはげむことをいう字。左の部分は、キンという音を受け持っている。
 components:
   - { strokeRanges: [[1, 10]], role: sound, label: キン }
   - { strokeRanges: [[11, 12]], role: meaning, label: 力 }
-writingHint: 左側の「口」の下は、横画が三本。二本にならないように数えよう。
+writingHint: 左側の「口」の下には横画が三本あるので、数えながら書こう。

@@ -15,4 +15,4 @@ components:
   - { strokeRanges: [[1, 2]], role: picture, label: 人 }
   - { strokeRanges: [[3, 4]], role: picture, label: がけ }
   - { strokeRanges: [[5, 6]], role: picture, label: かがむ人 }
-writingHint: がけの下の部分は二画。「己（おのれ）」のような真ん中の横画はないよ。
+writingHint: 右下は二画で、「己（おのれ）」のような真ん中の横画はないよ。

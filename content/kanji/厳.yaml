@@ -12,6 +12,6 @@ usages:
   - 厳[きび]しい
 origin: もとの字は「嚴（ゲン）」で、上は「口」が二つ、下は音を表す部分。口やかましく言い聞かせることから、「きびしい」意味になったという説がある。
 components:
-  - { strokeRanges: [[1, 3]], role: meaning, label: 二つの口 }
+  - { strokeRanges: [[1, 3]], role: meaning, label: もとは口 }
   - { strokeRanges: [[4, 17]], role: sound, label: ゲン }
-writingHint: 上は「ツ」の形。「耳」の上にある6画目と7画目を落とさないでね。
+writingHint: 「耳」の上にある、短い6画目と7画目を落とさないでね。

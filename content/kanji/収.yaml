@@ -14,4 +14,4 @@ origin: もとの字は「收（シュウ）」。左はひもをより合わせ
 components:
   - { strokeRanges: [[1, 2]], role: sound, label: シュウ }
   - { strokeRanges: [[3, 4]], role: meaning, label: 手 }
-writingHint: 全部で4画。長いたて画が1画目で、その左の折れる画が2画目だよ。
+writingHint: 長いたて画が1画目で、その左の折れる画は2画目だよ。

@@ -9,4 +9,4 @@ origin: 人の形と「口」を合わせた字で、もとは命令を出す君
 components:
   - { strokeRanges: [[1, 3]], role: meaning, label: 人 }
   - { strokeRanges: [[4, 6]], role: meaning, label: 口 }
-writingHint: 1画目は横画ではなく、右から左へはらうよ。2画目も左はらいだね。
+writingHint: 1画目と2画目はどちらも左はらいで、横画は3画目だよ。

@@ -13,4 +13,4 @@ origin: 草木の花や葉がたれ下がった形に、「土」を加えた字
 components:
   - { strokeRanges: [[1, 5]], role: picture, label: たれた葉 }
   - { strokeRanges: [[6, 8]], role: meaning, label: 土 }
-writingHint: 「ノ」の下の横画は、全部で四本。真ん中のたて画は、下につき出さないよ。
+writingHint: 「ノ」の下の横画は全部で四本あるので、数えて確かめよう。

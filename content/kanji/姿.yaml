@@ -13,4 +13,4 @@ origin: 「女」の上の「次（シ）」が音を表す。身なりを整え
 components:
   - { strokeRanges: [[1, 6]], role: sound, label: シ }
   - { strokeRanges: [[7, 9]], role: meaning, label: 女の人 }
-writingHint: 左上は二画で、さんずいではないよ。「女」の横画は最後に書こう。
+writingHint: 左上はさんずいより一画少ない二画で、「女」の横画は最後に書くよ。

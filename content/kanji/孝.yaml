@@ -10,4 +10,4 @@ origin: 上は「老」を略した形で、年をとった人のこと。それ
 components:
   - { strokeRanges: [[1, 4]], role: meaning, label: お年寄り }
   - { strokeRanges: [[5, 7]], role: meaning, label: 子ども }
-writingHint: 「考」と似ているね。親を支えるのは「子」、と覚えよう。
+writingHint: 「考」と似ているので、親を支えるのは「子」、と覚えよう。

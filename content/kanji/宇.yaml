@@ -10,4 +10,4 @@ origin: うかんむりは屋根、「于（ウ）」は音を表す。家をお
 components:
   - { strokeRanges: [[1, 3]], role: meaning, label: 屋根 }
   - { strokeRanges: [[4, 6]], role: sound, label: ウ }
-writingHint: 「字」と似ているね。下は「子」ではなく、二本の横画とたて画だよ。
+writingHint: 「字」と似ているけれど、下は横画二本と、はねるたて画だよ。

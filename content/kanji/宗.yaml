@@ -11,4 +11,4 @@ origin: 屋根の下に、神をまつる台の「示」を置いた形。祖先
 components:
   - { strokeRanges: [[1, 3]], role: meaning, label: 屋根 }
   - { strokeRanges: [[4, 8]], role: meaning, label: まつる台 }
-writingHint: 「示」の横画は、下（5画目）を長く。6画目は上につき出さないよ。
+writingHint: 「示」は横画を二本書いてから、真ん中、左、右の順に進もう。

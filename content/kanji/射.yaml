@@ -12,4 +12,4 @@ origin: 左の「身」は、弓に矢をつがえた形が変わったものだ
 components:
   - { strokeRanges: [[1, 7]], role: picture, label: 弓と矢 }
   - { strokeRanges: [[8, 10]], role: meaning, label: 手 }
-writingHint: 6画目は左下から右上へ、7画目は右上から左下へ。向きに気をつけよう。
+writingHint: 6画目は右上へ、7画目は左下へと、向きが逆になるので気をつけよう。

@@ -13,4 +13,4 @@ components:
   - { strokeRanges: [[1, 3]], role: sound, label: ショウ }
   - { strokeRanges: [[4, 7]], role: meaning, label: 肉 }
   - { strokeRanges: [[8, 10]], role: meaning, label: 手 }
-writingHint: 1画目は、左の長いたて画。右上は「ノ」の下に「ツ」の形だよ。
+writingHint: 左の長いたて画が1画目で、右上は「ノ」の下に「ツ」の形だよ。

@@ -14,4 +14,4 @@ origin: 「京」は高いおかに建つ家、「尤（ユウ→シュウ）」
 components:
   - { strokeRanges: [[1, 8]], role: meaning, label: 高いおか }
   - { strokeRanges: [[9, 12]], role: sound, label: シュウ }
-writingHint: 右側は「犬」ではないよ。11画目は下で右へ曲げ、最後に点を打とう。
+writingHint: 右側は「犬」とちがい、11画目を下ろしてから右へ曲げるよ。

@@ -13,4 +13,4 @@ promptPhrase: 自[じ]己[こ]しょうかい
 origin: 曲がりくねった糸のはしの形だという説がある。のちに音を借りて、「自分」の意味に使うようになった。
 components:
   - { strokeRanges: [[1, 3]], role: picture, label: 糸のはし }
-writingHint: 続けずに、三画に分けて書くよ。3画目の書き始めは、上につき出さないでね。
+writingHint: 三画に分けて書き、3画目は2画目の左はしから始めよう。

@@ -9,9 +9,9 @@ usages:
   - 巻[まき]物[もの]
   - 上[じょう]巻[かん]
   - 巻[かん]末[まつ]
-promptPhrase: 包[ほう]帯[たい]を巻[ま]く
+promptPhrase: マフラーを巻[ま]く
 origin: もとの字は「卷（カン）」。上は両手で丸める形で音も表し、下は体を丸めた人の形だという説がある。そこから「まく」意味を表す。
 components:
   - { strokeRanges: [[1, 6]], role: sound, label: カン }
   - { strokeRanges: [[7, 9]], role: meaning, label: 丸まる人 }
-writingHint: 下は「己（おのれ）」で、三画。「刀」を書くと「券（ケン）」になるよ。
+writingHint: 下は三画で書く「己（おのれ）」で、「刀」にすると別の字になるよ。

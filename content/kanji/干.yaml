@@ -13,4 +13,4 @@ promptPhrase: ふとんを干[ほ]す
 origin: 先が二またの武器の形だという説と、身を守るたての形だという説がある。「ほす」の意味には、あとから音を借りて使うようになった。
 components:
   - { strokeRanges: [[1, 3]], role: picture, label: 武器 }
-writingHint: 1画目は左から右へ書く横画。右からはらうと「千」になるよ。
+writingHint: 1画目は左から右へ書く横画で、右からはらうと「千」になるよ。

@@ -15,4 +15,4 @@ origin: えんにょうは長く続く道、右上の部分は足の形だとい
 components:
   - { strokeRanges: [[6, 8]], role: meaning, label: 長い道 }
   - { strokeRanges: [[1, 5]], role: meaning, label: 足 }
-writingHint: 右上を「任」の右側のように書かないでね。「ノ」の下は「止」の形だよ。
+writingHint: 右上は「任」の右側とまちがえやすいので、「ノ」の下に「止」と覚えよう。

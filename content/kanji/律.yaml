@@ -13,4 +13,4 @@ origin: ぎょうにんべんは道、右側は筆を手に持つ形。人の進
 components:
   - { strokeRanges: [[1, 3]], role: meaning, label: 道 }
   - { strokeRanges: [[4, 9]], role: meaning, label: 筆を持つ手 }
-writingHint: 5画目の横画は右へつき出し、長いたて画は最後に通すよ。
+writingHint: 右側は横画をすべて書いてから、最後に長いたて画を通そう。

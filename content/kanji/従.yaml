@@ -16,4 +16,4 @@ components:
   - { strokeRanges: [[1, 3]], role: meaning, label: 道 }
   - { strokeRanges: [[4, 6]], role: meaning, label: 二人の人 }
   - { strokeRanges: [[7, 10]], role: meaning, label: 足 }
-writingHint: 「徒」と似ているね。右上は「土」ではなく、「ソ」の下に横画だよ。
+writingHint: 「徒」と似ているけれど、右上は「ソ」の下に横画だよ。

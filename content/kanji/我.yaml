@@ -13,4 +13,4 @@ promptPhrase: はっと我[われ]に返[かえ]る
 origin: ぎざぎざの刃（は）がついた、ほこやのこぎりの形だという説がある。のちに音を借りて、「われ」の意味に使うようになった。
 components:
   - { strokeRanges: [[1, 7]], role: picture, label: ほこ }
-writingHint: 2画目は右まで一本で書くよ。最後の点もわすれずに。
+writingHint: 2画目は右まで一本で書き、最後に右上の点を打とう。

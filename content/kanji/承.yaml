@@ -13,4 +13,4 @@ origin: ひざまずく人を左右の手でささげ持つ形に、さらに「
 components:
   - { strokeRanges: [[1, 5]], role: picture, label: 人と手 }
   - { strokeRanges: [[6, 8]], role: picture, label: 両手 }
-writingHint: 真ん中の横画は三本。真ん中を書き終えてから、左、右へ進むよ。
+writingHint: 真ん中の横画を三本書き終えてから、左、右の順に進もう。

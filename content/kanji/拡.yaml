@@ -11,4 +11,4 @@ origin: もとの字は「擴（カク）」。「広（コウ→カク）」が
 components:
   - { strokeRanges: [[1, 3]], role: meaning, label: 手 }
   - { strokeRanges: [[4, 8]], role: sound, label: カク }
-writingHint: てへんの3画目は、左下から右上へ書くよ。右側は「広」と同じだね。
+writingHint: てへんの3画目は、左下から右上へ向かって書こう。

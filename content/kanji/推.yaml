@@ -13,4 +13,4 @@ origin: てへんと、音を表す「隹（スイ）」で、手で前へおす
 components:
   - { strokeRanges: [[1, 3]], role: meaning, label: 手 }
   - { strokeRanges: [[4, 11]], role: sound, label: スイ }
-writingHint: 右側の横画は四本。一本書いたら、たて（8画目）、残りの三本と続けよう。
+writingHint: 右側の横画は四本で、一本書いたら、たて（8画目）、残りの三本と続けよう。

@@ -13,4 +13,4 @@ origin: 左はひざまずいてかしこまる人、右はぼうを持つ手の
 components:
   - { strokeRanges: [[1, 8]], role: meaning, label: かしこまる }
   - { strokeRanges: [[9, 12]], role: meaning, label: ぼうと手 }
-writingHint: 右側は「教」の右と同じ形で四画。10画目と11画目は分けて書こう。
+writingHint: 右側は「教」の右と同じ四画で、10画目と11画目は分けて書くよ。

@@ -13,4 +13,4 @@ origin: 右側の「のぶん」は、ぼうを手に持って打つ形で、左
 components:
   - { strokeRanges: [[1, 11]], role: sound, label: テキ }
   - { strokeRanges: [[12, 15]], role: meaning, label: 打つ }
-writingHint: しんにょうをつけると「適」になるので、右に「のぶん」を書こう。
+writingHint: 左側は「商」と似ているけれど、囲みの中は「古」だよ。

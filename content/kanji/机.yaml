@@ -12,4 +12,4 @@ origin: 右の「几（キ）」は、あしのついた台の形で、音も表
 components:
   - { strokeRanges: [[1, 4]], role: meaning, label: 木 }
   - { strokeRanges: [[5, 6]], role: sound, label: キ }
-writingHint: 右側は「九」ではないよ。5画目も6画目も、つき出さずに書こう。
+writingHint: 5画目を上につき出すと、右側が「九」になるので気をつけよう。

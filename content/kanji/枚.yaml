@@ -3,11 +3,10 @@ readings:
 radical: { form: 木, name: きへん, strokeCount: 4, number: 75 }
 meaning: 紙や板など、うすくて平たいものを数える言葉。
 usages:
-  - 枚[まい]数[すう]
   - 一[いち]枚[まい]
+  - 枚[まい]数[すう]
   - 二[に]枚[まい]貝[がい]
-  - 数[すう]枚[まい]
-promptPhrase: 紙[かみ]の枚[まい]数[すう]
+promptPhrase: 紙[かみ]を一[いち]枚[まい]もらう
 origin: 「木」と、手にぼうを持つ形の「のぶん」で、つえやむちにする木を表したという説がある。のちに、ものを一つ一つ数える言葉になった。
 components:
   - { strokeRanges: [[1, 4]], role: meaning, label: 木 }

@@ -8,7 +8,7 @@ usages:
   - 綿[めん]棒[ぼう]
   - 相[あい]棒[ぼう]
 promptPhrase: 鉄[てつ]棒[ぼう]で遊[あそ]ぶ
-origin: きへんに、音を表す「奉（ホウ→ボウ）」を組み合わせた字。手に持って使う、細長い木を表す。
+origin: 手に持って使う細長い木のことで、きへんがつく。音を示す「奉（ホウ→ボウ）」は、両手でものをささげ持つ形からできた字。
 components:
   - { strokeRanges: [[1, 4]], role: meaning, label: 木 }
   - { strokeRanges: [[5, 12]], role: sound, label: ボウ }

@@ -12,4 +12,4 @@ origin: もとの字は「權（ケン）」で、右の部分が音を表す。
 components:
   - { strokeRanges: [[1, 4]], role: meaning, label: 木 }
   - { strokeRanges: [[5, 15]], role: sound, label: ケン }
-writingHint: 右側は「観」の左と同じ形。右下にならぶ横画は四本だよ。
+writingHint: 右側は「観」の左と同じ形で、右下には横画が四本ならぶよ。

@@ -12,4 +12,4 @@ origin: さんずいは水、右の部分はエンという音を表す。川の
 components:
   - { strokeRanges: [[1, 3]], role: meaning, label: 水 }
   - { strokeRanges: [[4, 8]], role: sound, label: エン }
-writingHint: 右側は「八」の下に「口」。「谷」を書くと「浴」になってしまうよ。
+writingHint: 右側は「八」の下に「口」で、「谷」を書くと「浴」になってしまうよ。

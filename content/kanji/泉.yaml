@@ -8,7 +8,7 @@ usages:
   - 泉[いずみ]
   - 源[げん]泉[せん]
 promptPhrase: 温[おん]泉[せん]に入[はい]る
-origin: 岩のあなから水がわき出て、流れていく様子をえがいたという説が有力。今は「白」と「水」に見えるが、上の部分はもともと水の出口の形だった。
+origin: 今は「白」と「水」に見えるが、もとは全体で一つの絵だったという説がある。上が岩のあなで、下はそこからわき出て流れる水。
 components:
   - { strokeRanges: [[1, 5]], role: picture, label: 岩のあな }
   - { strokeRanges: [[6, 9]], role: picture, label: 流れる水 }

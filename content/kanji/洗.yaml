@@ -9,7 +9,7 @@ usages:
   - 洗[せん]顔[がん]
   - 手[て]洗[あら]い
 promptPhrase: 手[て]を洗[あら]う
-origin: 水を表すさんずいに、音を表す「先（セン）」をそえた字。もとは足を水で清めることで、のちに、何をあらうときにも使うようになった。
+origin: 初めは、足を水で清めることだけをいう字だった。さんずいがその水で、「先（セン）」は音を示す。今では、何をあらうときにも使う。
 components:
   - { strokeRanges: [[1, 3]], role: meaning, label: 水 }
   - { strokeRanges: [[4, 9]], role: sound, label: セン }

@@ -13,4 +13,4 @@ origin: もとの字は「濟（サイ）」。さんずいと、音を表す「
 components:
   - { strokeRanges: [[1, 3]], role: meaning, label: 水 }
   - { strokeRanges: [[4, 11]], role: sound, label: サイ }
-writingHint: 右下は「月」ではないよ。上はとじずに、中の横画を二本書こう。
+writingHint: 右下は「月」とちがい、左、中の横画二本、右のたて画の順だよ。

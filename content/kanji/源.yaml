@@ -12,4 +12,4 @@ origin: 「原（ゲン）」は、がけの下から水がわき出る形で、
 components:
   - { strokeRanges: [[1, 3]], role: meaning, label: 水 }
   - { strokeRanges: [[4, 13]], role: sound, label: ゲン }
-writingHint: 「小」の上は「日」ではなく「白」。6画目の短い「ノ」をわすれずに。
+writingHint: 「小」の上は「白」だから、6画目の短い「ノ」をわすれずに。

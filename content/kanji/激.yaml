@@ -12,4 +12,4 @@ origin: 水が岩にぶつかって、しぶきを上げる様子から、「は
 components:
   - { strokeRanges: [[1, 3]], role: meaning, label: 水 }
   - { strokeRanges: [[4, 16]], role: sound, label: ゲキ }
-writingHint: 真ん中は「白」の下に「方」。三つの部分を、左から順に細長く書こう。
+writingHint: 真ん中は「白」の下に「方」で、4画目の短い「ノ」を落としやすいよ。

@@ -12,4 +12,4 @@ origin: 「火」の外側の部分は、もとは手の形。火が消えて、
 components:
   - { strokeRanges: [[1, 2]], role: meaning, label: 手 }
   - { strokeRanges: [[3, 6]], role: meaning, label: 火 }
-writingHint: 「広」とちがって、上に点はないよ。「火」は左右の点から書こう。
+writingHint: 「広」のような上の点はなく、中の「火」は左右の点から書くよ。

@@ -12,4 +12,4 @@ origin: 下の四つの点は火、上の「孰（ジュク）」は音を表す
 components:
   - { strokeRanges: [[1, 11]], role: sound, label: ジュク }
   - { strokeRanges: [[12, 15]], role: meaning, label: 火 }
-writingHint: 右上の「丸」は、左はらい（9画目）から。左上は「熱」とちがう形だよ。
+writingHint: 左上は「熱」とちがう形で、右上の「丸」は左はらい（9画目）から書くよ。

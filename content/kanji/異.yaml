@@ -12,4 +12,4 @@ origin: 大きな面をかぶって両手を上げた人の形だという説が
 components:
   - { strokeRanges: [[1, 5]], role: picture, label: お面 }
   - { strokeRanges: [[6, 11]], role: picture, label: 両手と体 }
-writingHint: 「田」の中は、たてが先。9画目の横画を、いちばん長く書こう。
+writingHint: 「田」の中はたてが先で、その下は、横、たて、たて、横の順だよ。

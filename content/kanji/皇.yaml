@@ -12,4 +12,4 @@ origin: 「王」の上に、光りかがやくかんむりをのせた形だと
 components:
   - { strokeRanges: [[1, 5]], role: picture, label: かんむり }
   - { strokeRanges: [[6, 9]], role: meaning, label: 王 }
-writingHint: 上は「日」ではなく「白」。「王」は、横、たて、横、横の順だよ。
+writingHint: 上は「白」で、下の「王」は、横、たて、横、横の順だよ。

@@ -16,4 +16,4 @@ origin: うつわの「皿」の上に、音を表す「成（セイ）」をの
 components:
   - { strokeRanges: [[1, 6]], role: sound, label: セイ }
   - { strokeRanges: [[7, 11]], role: meaning, label: うつわ }
-writingHint: 横画からではなく、左はらいから書き始めるよ。
+writingHint: 上の「成」は、左はらいが1画目で、横画は2画目だよ。

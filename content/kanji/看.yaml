@@ -10,4 +10,4 @@ origin: 「目」の上に「手」をかざした形。手で光をさえぎっ
 components:
   - { strokeRanges: [[1, 4]], role: meaning, label: 手 }
   - { strokeRanges: [[5, 9]], role: meaning, label: 目 }
-writingHint: 1画目は右から左へ。「手」と同じように、そのあとの横画は二本だよ。
+writingHint: 1画目を右から左へはらったら、「手」と同じように横画を二本書こう。

@@ -13,4 +13,4 @@ origin: 「少（ショウ→サ）」は音と、小さいつぶの意味を持
 components:
   - { strokeRanges: [[1, 5]], role: meaning, label: 石 }
   - { strokeRanges: [[6, 9]], role: sound, label: サ }
-writingHint: 「少」は、真ん中のたて画（6画目）から。最後は左下へ長くはらおう。
+writingHint: 「少」は真ん中のたて画（6画目）から始めて、最後は左下へはらおう。

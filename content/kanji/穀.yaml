@@ -11,4 +11,4 @@ origin: 左下の「禾（のぎ）」はイネのこと。残りの部分は音
 components:
   - { strokeRanges: [[6, 10]], role: meaning, label: イネ }
   - { strokeRanges: [[1, 5], [11, 14]], role: sound, label: コク }
-writingHint: 左下は「木」や「米」ではないよ。6画目の「ノ」を書いてから「木」だね。
+writingHint: 左下は「木」の上に「ノ」（6画目）がつくので、落とさないでね。

@@ -12,4 +12,4 @@ promptPhrase: 地[じ]面[めん]に穴[あな]をほる
 origin: 土をほって作った住まいの、入り口の形だという説がある。ほらあなのことから、広く「あな」を表す。
 components:
   - { strokeRanges: [[1, 5]], role: picture, label: ほらあな }
-writingHint: 下は「八」の形。4画目と5画目の間をあけて、「人」と区別しよう。
+writingHint: うかんむりの下は「八」の形で、左、右の順に書こう。

@@ -1,7 +1,7 @@
 readings:
   - { text: キン, stage: elementary }
   - { text: すじ, stage: elementary }
-radical: { form: 竹, name: たけかんむり, strokeCount: 6, number: 118 }
+radical: { form: ⺮, name: たけかんむり, strokeCount: 6, number: 118 }
 meaning: 体を動かすすじ。細長く続くもの。話の流れ。
 usages:
   - 筋[きん]肉[にく]
@@ -13,4 +13,4 @@ components:
   - { strokeRanges: [[1, 6]], role: meaning, label: 竹 }
   - { strokeRanges: [[7, 10]], role: meaning, label: 肉 }
   - { strokeRanges: [[11, 12]], role: meaning, label: 力 }
-writingHint: 右下は「刀」ではなく「力」。12画目は上につき出すよ。
+writingHint: 右下は「力」だから、12画目を上につき出そう。

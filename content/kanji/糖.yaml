@@ -8,8 +8,8 @@ usages:
   - 黒[こく]糖[とう]
   - ぶどう糖[とう]
 promptPhrase: あまい砂[さ]糖[とう]
-origin: こめへんに、音を表す「唐（トウ）」を合わせた字。もとは米などから作るあめのことで、のちに、さとうを指すようになった。
+origin: こめへんがつくのは、もとは米などから作るあめのことだったから。のちに、さとうを指すようになった。トウという音は「唐（トウ）」から来ている。
 components:
   - { strokeRanges: [[1, 6]], role: meaning, label: 米 }
   - { strokeRanges: [[7, 16]], role: sound, label: トウ }
-writingHint: 11画目の横画は、右へつき出すよ。
+writingHint: まだれの中は、10画目から12画目までを書いてから、たて画を通そう。

@@ -11,4 +11,4 @@ origin: つないだ糸を、手でぶら下げた形だという説がある。
 components:
   - { strokeRanges: [[1, 1]], role: picture, label: 手 }
   - { strokeRanges: [[2, 7]], role: picture, label: 糸 }
-writingHint: 1画目の「ノ」は右から左へ。これがないと「糸」になってしまうよ。
+writingHint: 1画目の「ノ」を落とすと、「糸」になってしまうよ。

@@ -11,4 +11,4 @@ origin: いとへんに、ケンという音を表す右の部分をそえた字
 components:
   - { strokeRanges: [[1, 6]], role: meaning, label: 糸 }
   - { strokeRanges: [[7, 13]], role: sound, label: ケン }
-writingHint: 右側は「口」の下に「月」。「員」のように「貝」を書かないでね。
+writingHint: 右側は「口」の下に「月」だから、「員」とまちがえないでね。

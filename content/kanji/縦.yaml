@@ -12,4 +12,4 @@ origin: もとの字は「縱（ジュウ）」。「従（ジュウ）」は音
 components:
   - { strokeRanges: [[1, 6]], role: meaning, label: 糸 }
   - { strokeRanges: [[7, 16]], role: sound, label: ジュウ }
-writingHint: 真ん中は、にんべんではなく、ぎょうにんべん。「ノ」を二つ書くよ。
+writingHint: 真ん中はぎょうにんべんだから、「ノ」を二つ（7画目と8画目）書こう。

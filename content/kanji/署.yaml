@@ -11,4 +11,4 @@ origin: 上の部分はあみの形で、「者（シャ→ショ）」は音を
 components:
   - { strokeRanges: [[1, 5]], role: meaning, label: あみ }
   - { strokeRanges: [[6, 13]], role: sound, label: ショ }
-writingHint: 「暑」とまちがえやすいよ。上は「日」ではなく、「目」を横にした形だね。
+writingHint: 「暑」とまちがえやすいので、上は「目」を横にした形、と覚えよう。

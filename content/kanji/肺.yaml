@@ -11,4 +11,4 @@ origin: にくづきが体を、右側が「ハイ」の音を表す。右側は
 components:
   - { strokeRanges: [[1, 4]], role: meaning, label: 体 }
   - { strokeRanges: [[5, 9]], role: sound, label: ハイ }
-writingHint: 右側のたて画は一本で通さず、5画目と9画目に分けて書くよ。
+writingHint: 右側は「市」と同じ五画で、上の短い画（5画目）から書き始めるよ。

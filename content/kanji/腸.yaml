@@ -6,7 +6,7 @@ usages:
   - 大[だい]腸[ちょう]
   - 小[しょう]腸[ちょう]
   - 胃[い]腸[ちょう]
-promptPhrase: 胃[い]と大[だい]腸[ちょう]
+promptPhrase: 大[だい]腸[ちょう]の働[はたら]き
 origin: にくづきは体を表す。右側は「場」や「陽」にもある形で、ここでは「チョウ」の音を示す。おなかの中で長くのびている、はらわたのこと。
 components:
   - { strokeRanges: [[1, 4]], role: meaning, label: 体 }

@@ -9,7 +9,7 @@ usages:
   - 満[まん]腹[ぷく]
   - 腹[はら]
 promptPhrase: 空[くう]腹[ふく]を感[かん]じる
-origin: 体を表すにくづきに、「フク」の音を表す部分を合わせて、おなかを表す。右側が同じ形の「復」や「複」も、やはり「フク」と読む。
+origin: おなかは体の一部なので、にくづきがつく。右側は音を示す部分で、同じ形をもつ「復」や「複」も、やはり「フク」と読む。
 components:
   - { strokeRanges: [[1, 4]], role: meaning, label: 体 }
   - { strokeRanges: [[5, 13]], role: sound, label: フク }

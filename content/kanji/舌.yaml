@@ -8,7 +8,7 @@ usages:
   - 舌[した]打[う]ち
   - 舌[した]先[さき]
   - 巻[ま]き舌[じた]
-promptPhrase: 舌[した]で味[あじ]わう
+promptPhrase: 犬[いぬ]が舌[した]を出[だ]す
 origin: 口から、したをつき出した様子をえがいた字。下の「口」がくち、その上の三画が、外へのびたしたに当たる。
 components:
   - { strokeRanges: [[1, 3]], role: picture, label: 舌 }

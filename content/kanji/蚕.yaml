@@ -12,4 +12,4 @@ origin: もとの字は「蠶（サン）」で、音を表す部分の下に「
 components:
   - { strokeRanges: [[1, 4]], role: sound, label: サン }
   - { strokeRanges: [[5, 10]], role: meaning, label: 虫 }
-writingHint: 上は「夫」ではなく「天」。3画目は上につき出さないよ。
+writingHint: 上は「天」で、3画目をつき出すと「夫」になるよ。

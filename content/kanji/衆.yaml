@@ -12,4 +12,4 @@ origin: 下の部分は、三人の人がならんだ形。上の「血」は太
 components:
   - { strokeRanges: [[1, 6]], role: picture, label: 太陽 }
   - { strokeRanges: [[7, 12]], role: picture, label: 三人の人 }
-writingHint: 上は「皿」ではなく「血」。下は、真ん中、左、右の順に書くよ。
+writingHint: 上は「ノ」のある「血」で、下は、真ん中、左、右の順に書こう。

@@ -13,4 +13,4 @@ origin: 「衣」を囲む部分は、サイという音と、切る意味を持
 components:
   - { strokeRanges: [[4, 9]], role: meaning, label: 布・服 }
   - { strokeRanges: [[1, 3], [10, 12]], role: sound, label: サイ }
-writingHint: 「衣」を書き終えてから、10画目の長いそりを書くよ。点は最後だね。
+writingHint: 「衣」を書き終えてから10画目の長いそりに進み、点は最後に打とう。

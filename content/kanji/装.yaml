@@ -14,4 +14,4 @@ origin: 着物を表す「衣」の上に、音を表す「壮（ソウ）」が
 components:
   - { strokeRanges: [[1, 6]], role: sound, label: ソウ }
   - { strokeRanges: [[7, 12]], role: meaning, label: 着物 }
-writingHint: 左上はたて画から書き始め、右上は「土」ではなく「士」にしよう。
+writingHint: 左上は、たて画が1画目で、その左の短い二画はあとから書くよ。

@@ -12,4 +12,4 @@ origin: 左は「示（シ）」が変わった形で、音を表す。意味を
 components:
   - { strokeRanges: [[1, 4]], role: sound, label: シ }
   - { strokeRanges: [[5, 11]], role: meaning, label: 見る }
-writingHint: 左側は「ネ」の形で四画。点を一つ多く書かないようにしよう。
+writingHint: 左側は四画の「ネ」だから、点を一つ多く打たないようにしよう。

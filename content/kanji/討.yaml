@@ -12,4 +12,4 @@ origin: 言葉を表す「言」と、手や決まりを表す「寸（スン）
 components:
   - { strokeRanges: [[1, 7]], role: meaning, label: 言葉 }
   - { strokeRanges: [[8, 10]], role: meaning, label: 決まり }
-writingHint: 9画目をはねて点を打ち、「計」としっかり区別しよう。
+writingHint: 最後の点（10画目）を落とすと、「計」のように見えてしまうよ。

@@ -10,4 +10,4 @@ origin: 「志（シ）」は音を表し、心にとめるという意味もあ
 components:
   - { strokeRanges: [[1, 7]], role: meaning, label: 言葉 }
   - { strokeRanges: [[8, 14]], role: sound, label: シ }
-writingHint: 右上は「土」ではなく「士」。10画目を、8画目より短くしよう。
+writingHint: 右上の「士」は、横、たて（9画目）、横の順に書こう。

@@ -12,4 +12,4 @@ origin: ごんべんは言葉、「呉（ゴ）」は音を表す。言葉が事
 components:
   - { strokeRanges: [[1, 7]], role: meaning, label: 言葉 }
   - { strokeRanges: [[8, 14]], role: sound, label: ゴ }
-writingHint: 11画目は、たて、横、たてと二回折れるよ。一画で続けて書こう。
+writingHint: 11画目は、たて、横、たてと二回折って、ひと続きに書こう。

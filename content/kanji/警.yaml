@@ -11,4 +11,4 @@ origin: 「敬（ケイ）」は音と、身を引きしめる意味を持つ。
 components:
   - { strokeRanges: [[1, 12]], role: sound, label: ケイ }
   - { strokeRanges: [[13, 19]], role: meaning, label: 言葉 }
-writingHint: 全部で19画。上の部分を平たく書くと、下の「言」がきれいに入るよ。
+writingHint: 全部で19画もあるので、上半分を平たくして「言」の場所をあけておこう。

@@ -9,9 +9,9 @@ usages:
   - 退[たい]場[じょう]
   - 引[いん]退[たい]
   - 退[しりぞ]く
-promptPhrase: 治[なお]って退[たい]院[いん]する
+promptPhrase: 無[ぶ]事[じ]に退[たい]院[いん]する
 origin: しんにょうは道を行くこと。右上の部分は、古くは「日」と、後ろ向きの足の形だった。日がしずむように、引き下がっていくことを表すという説がある。
 components:
-  - { strokeRanges: [[1, 6]], role: meaning, label: もどる }
+  - { strokeRanges: [[1, 6]], role: meaning, label: 日と足 }
   - { strokeRanges: [[7, 9]], role: meaning, label: 道を行く }
 writingHint: しんにょうは、7画目の点から三画に分けて書くよ。

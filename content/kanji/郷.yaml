@@ -13,4 +13,4 @@ components:
   - { strokeRanges: [[1, 3]], role: picture, label: 人 }
   - { strokeRanges: [[4, 8]], role: picture, label: ごちそう }
   - { strokeRanges: [[9, 11]], role: picture, label: 人 }
-writingHint: 真ん中は「良」とちがって、上に点がないよ。おおざとは三画で書こう。
+writingHint: 真ん中は「良」とちがって上に点がなく、おおざとは三画で書くよ。

@@ -12,4 +12,4 @@ origin: 右の「十」は数ではなく、はりの形からできたという
 components:
   - { strokeRanges: [[1, 8]], role: meaning, label: 金属 }
   - { strokeRanges: [[9, 10]], role: picture, label: はり }
-writingHint: かねへんの最後（8画目）は、右上へ。「十」は横、たての順だよ。
+writingHint: かねへんの最後（8画目）は右上へ向け、「十」は横、たての順に書こう。

@@ -11,7 +11,7 @@ usages:
   - 開[かい]閉[へい]
   - 閉[と]じる
   - 閉[し]める
-origin: 「門」の中の「才」は、とびらが開かないようにわたした木の形といわれる。門をしっかりとしめることを表す。
+origin: 「門」をしっかりとしめた様子。中の「才」は、とびらが開かないようにわたした木の形だとする説がある。
 components:
   - { strokeRanges: [[1, 8]], role: meaning, label: 門 }
   - { strokeRanges: [[9, 11]], role: meaning, label: とめる木 }

@@ -14,4 +14,4 @@ origin: こざとへんは、おかのこと。右は下を向いた二つの足
 components:
   - { strokeRanges: [[1, 3]], role: meaning, label: おか }
   - { strokeRanges: [[4, 10]], role: sound, label: コウ }
-writingHint: こざとへんは三画。右下の短いたて画（8画目）もわすれずに。
+writingHint: 右下は、横、短いたて（8画目）、横と書いて、最後に長いたて画を通そう。

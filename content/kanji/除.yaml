@@ -14,4 +14,4 @@ origin: こざとへんは積み上げた土、「余（ヨ→ジョ）」は音
 components:
   - { strokeRanges: [[1, 3]], role: meaning, label: 積んだ土 }
   - { strokeRanges: [[4, 10]], role: sound, label: ジョ }
-writingHint: こざとへんは三画。1画目と2画目を、続けて書かないようにしよう。
+writingHint: こざとへんは三画で、1画目のあとに一度はなしてから2画目を書くよ。

@@ -14,4 +14,4 @@ origin: 右側のふるとりは鳥を、左側は音を表す。もとは鳥の
 components:
   - { strokeRanges: [[1, 10]], role: sound, label: ナン }
   - { strokeRanges: [[11, 18]], role: meaning, label: 鳥 }
-writingHint: 左側は「漢」の右と同じ形で、ふるとりの横画は四本だよ。
+writingHint: 左側は「漢」の右とよく似た形で、ふるとりの横画は四本だよ。

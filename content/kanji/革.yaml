@@ -11,4 +11,4 @@ usages:
 origin: 動物の皮を、頭からしっぽまで広げた形。皮は手を加えるとすっかり変わることから、「あらためる」意味にも使う。
 components:
   - { strokeRanges: [[1, 9]], role: picture, label: 広げた皮 }
-writingHint: 上はくさかんむりではないよ。4画目の横画で、下をとじよう。
+writingHint: 上はくさかんむりとちがって、4画目の横画で下をとじるよ。

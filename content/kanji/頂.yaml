@@ -14,4 +14,4 @@ origin: おおがいは人の頭を表し、「丁（チョウ）」が音を示
 components:
   - { strokeRanges: [[1, 2]], role: sound, label: チョウ }
   - { strokeRanges: [[3, 11]], role: meaning, label: 頭 }
-writingHint: 右側は「貝」の上に、横画と短い左はらい（3画目と4画目）があるよ。
+writingHint: 右側は「貝」の上に、横画（3画目）と短い左はらい（4画目）があるよ。

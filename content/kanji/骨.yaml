@@ -12,4 +12,4 @@ origin: 上の部分は、ほねの関節の形だという説がある。体を
 components:
   - { strokeRanges: [[1, 6]], role: picture, label: 関節 }
   - { strokeRanges: [[7, 10]], role: meaning, label: 体 }
-writingHint: 上の囲みの中は、たて（3画目）、横（4画目）の順。横画は右側に書くよ。
+writingHint: 上の囲みの中は、たて（3画目）が先で、その右に横（4画目）を書くよ。
