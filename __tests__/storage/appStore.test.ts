@@ -97,6 +97,17 @@ describe('recordAttempt', () => {
   });
 });
 
+test('loadErrorLists returns the errors of each attempt, oldest first', async () => {
+  const store = await launchStore();
+  recordFail(store, '宇');
+  recordPass(store, '宇');
+
+  expect(await store.getState().loadErrorLists('宇', 1)).toEqual([
+    [{ strokeIndex: 1, kind: 'shape' }],
+    [],
+  ]);
+});
+
 describe('after a restart', () => {
   test('settings keep their changes', async () => {
     const storage = createMemoryStorage();

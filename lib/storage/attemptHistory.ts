@@ -26,7 +26,7 @@ export function decodeAttempt(storedAttempt: StoredAttempt, kanjiId: string, ste
   return { ...storedAttempt, kanjiId, step, strokes: storedAttempt.strokes.map(decodeStroke) };
 }
 
-function encodeAttempt(attempt: Attempt): StoredAttempt {
+export function encodeAttempt(attempt: Attempt): StoredAttempt {
   return {
     id: attempt.id,
     createdAt: attempt.createdAt,

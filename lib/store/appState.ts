@@ -1,3 +1,4 @@
+import type { StrokeError } from '../../types/grading';
 import type { PracticeView, Step } from '../../types/practice';
 import type { Attempt, ProgressByKanjiId } from '../../types/progress';
 import type { Settings } from '../../types/settings';
@@ -29,7 +30,9 @@ export interface AppState {
   recordAttempt(attempt: NewAttempt): void;
   /** Resolves to at most 20 attempts, oldest first. Rejects when the read fails. */
   loadAttempts(kanjiId: string, step: Step): Promise<Attempt[]>;
-  /** Removes all progress and attempts. Resolves to false when the removal fails. */
+  /** Like `loadAttempts`, but resolves to each attempt's errors and decodes no strokes. */
+  loadErrorLists(kanjiId: string, step: Step): Promise<StrokeError[][]>;
+  /** Removes all progress and attempts. Resolves to false, with no change, on a failure. */
   resetProgress(): Promise<boolean>;
   dismissWriteFailure(): void;
   clearNewFlower(): void;

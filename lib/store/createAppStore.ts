@@ -7,6 +7,7 @@ import { ALL_KANJI } from '../kanji/kanjiData';
 import { sortKanji } from '../kanji/sortKanji';
 import { applyAttempt } from '../progress/applyAttempt';
 import { findFirstUnpassedStep, findLastPractisedKanjiId } from '../progress/progressRules';
+import { decodeAttempt } from '../storage/attemptHistory';
 import { createGuardedStorage } from '../storage/guardedStorage';
 import type { AppState } from './appState';
 import { Persistence } from './persistence';
@@ -64,7 +65,15 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
         });
       },
 
-      loadAttempts: (kanjiId, step) => persistence.loadAttempts(kanjiId, step),
+      async loadAttempts(kanjiId, step) {
+        const attempts = await persistence.loadAttempts(kanjiId, step);
+        return attempts.map((attempt) => decodeAttempt(attempt, kanjiId, step));
+      },
+
+      async loadErrorLists(kanjiId, step) {
+        const attempts = await persistence.loadAttempts(kanjiId, step);
+        return attempts.map(({ errors }) => errors);
+      },
 
       async resetProgress() {
         try {

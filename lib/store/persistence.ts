@@ -3,7 +3,7 @@ import pTimeout from 'p-timeout';
 
 import type { Step } from '../../types/practice';
 import type { Attempt } from '../../types/progress';
-import { appendAttempts, decodeAttempt, MAX_ATTEMPT_COUNT } from '../storage/attemptHistory';
+import { appendAttempts, MAX_ATTEMPT_COUNT } from '../storage/attemptHistory';
 import type { GuardedStorage } from '../storage/guardedStorage';
 import type { StoredAttempt } from '../storage/schemas';
 import { getAttemptsKey, PROGRESS_KEY, SETTINGS_KEY } from '../storage/storageKeys';
@@ -70,12 +70,12 @@ export class Persistence {
     this.saveChanges();
   }
 
-  loadAttempts(kanjiId: string, step: Step): Promise<Attempt[]> {
+  /** Includes the attempts that are not saved yet. */
+  loadAttempts(kanjiId: string, step: Step): Promise<StoredAttempt[]> {
     const key = getAttemptsKey(kanjiId, step);
-    return this.runExclusive(async () => {
-      const attempts = appendAttempts(await this.readAttempts(key), this.getUnsavedAttempts(key));
-      return attempts.map((attempt) => decodeAttempt(attempt, kanjiId, step));
-    });
+    return this.runExclusive(async () =>
+      appendAttempts(await this.readAttempts(key), this.getUnsavedAttempts(key)),
+    );
   }
 
   /** Empties progress and attempts in storage and then, before any other write, in the store. */
