@@ -1,16 +1,20 @@
 import { applyAttempt } from '../../lib/progress/applyAttempt';
-import { appendAttempts } from '../../lib/storage/attemptHistory';
+import { encodeAttempt } from '../../lib/storage/attemptHistory';
+import type { StoredAttempt } from '../../lib/storage/schemas';
 import { getAttemptsKey } from '../../lib/storage/storageKeys';
 import { serializeRecords } from '../../lib/storage/valueFormat';
 import { STEPS } from '../../types/practice';
 import type { ProgressByKanjiId } from '../../types/progress';
 import { createStorageEntries } from '../storage/createStorageEntries';
 import { createMemoryStorage, type MemoryStorage } from '../storage/memoryStorage';
-import { DEMO_PLANNERS, type DemoName, type DemoPlan } from './demoPlans';
+import { DEMO_PLANNERS, type DemoName, type DemoPlan, type Outcome } from './demoPlans';
 import { generateAttempt, type PlannedAttempt } from './generateAttempt';
 
 const FIRST_ATTEMPT_TIME = Date.UTC(2025, 3, 7);
 const ATTEMPT_INTERVAL_MS = 60_000;
+
+/** Later attempts of a key reuse earlier handwriting, which keeps the first read short. */
+const DISTINCT_ATTEMPT_COUNT = 3;
 
 /** The value of an attempts key until its first read. */
 const NOT_GENERATED = '';
@@ -29,14 +33,22 @@ export function createDemoStorage(demoName: DemoName): MemoryStorage {
     getItem(key) {
       const planned = plannedByKey.get(key);
       if (planned && storage.entries.get(key) === NOT_GENERATED) {
-        storage.entries.set(
-          key,
-          serializeRecords(appendAttempts([], planned.map(generateAttempt))),
-        );
+        storage.entries.set(key, serializeRecords(generateHistory(planned)));
       }
       return storage.getItem(key);
     },
   };
+}
+
+function generateHistory(plannedAttempts: PlannedAttempt[]): StoredAttempt[] {
+  const attemptByOutcome = new Map<Outcome, StoredAttempt>();
+  return plannedAttempts.map((planned, index) => {
+    const reusable =
+      index < DISTINCT_ATTEMPT_COUNT ? undefined : attemptByOutcome.get(planned.outcome);
+    const attempt = reusable ?? encodeAttempt(generateAttempt(planned));
+    attemptByOutcome.set(planned.outcome, attempt);
+    return { ...attempt, id: `${attempt.id}-${index}`, createdAt: planned.createdAt };
+  });
 }
 
 function scheduleAttempts(demoPlan: DemoPlan): Map<string, PlannedAttempt[]> {

@@ -1,7 +1,7 @@
 import { ALL_KANJI } from '../../lib/kanji/kanjiData';
 import { sortKanji } from '../../lib/kanji/sortKanji';
 import { MAX_ATTEMPT_COUNT } from '../../lib/storage/attemptHistory';
-import { ERROR_KINDS, type ErrorKind } from '../../types/grading';
+import type { ErrorKind } from '../../types/grading';
 import type { Step } from '../../types/practice';
 
 /** What one check shows: a pass, or a mistake of one kind. */
@@ -21,7 +21,7 @@ const FLOWER_PLANS: KanjiPlan[] = [
   { 1: ['pass'], 2: ['ending', 'pass'], 3: ['order', 'pass'] },
 ];
 
-/** Keyed by index in reading order. The first five are difficult kanji (にがて). */
+/** Keyed by index in reading order. The first five are difficult kanji (にがて); `{}` is skipped. */
 const UNFINISHED_PLANS: Partial<Record<number, KanjiPlan>> = {
   2: { 1: ['pass'], 2: ['order', 'pass'], 3: ['missing', 'shape', 'tooSmall', 'order'] },
   9: { 1: ['ending', 'pass'], 2: ['order', 'direction', 'order'] },
@@ -39,10 +39,10 @@ const IN_PROGRESS_KANJI_COUNT = 35;
 
 const LAST_UNFINISHED_KANJI_ID = '亡';
 
-/** Mistakes of every kind alternate with passes. */
-const FULL_STEP_HISTORY = Array.from({ length: MAX_ATTEMPT_COUNT }, (_, index): Outcome =>
-  index % 2 === 0 ? ERROR_KINDS[(index / 2) % ERROR_KINDS.length] : 'pass',
-);
+/** Passes alternate with mistakes and a mistake is last, so every kanji is also difficult. */
+function planFullStep(kind: ErrorKind): Outcome[] {
+  return Array.from({ length: MAX_ATTEMPT_COUNT }, (_, index) => (index % 2 === 0 ? 'pass' : kind));
+}
 
 function planAllFlowers(): DemoPlan {
   return sortKanji(ALL_KANJI, 'reading').map(({ id }, index) => [
@@ -64,7 +64,7 @@ export const DEMO_PLANNERS = {
   'full-history': (): DemoPlan =>
     ALL_KANJI.map(({ id }) => [
       id,
-      { 1: FULL_STEP_HISTORY, 2: FULL_STEP_HISTORY, 3: FULL_STEP_HISTORY },
+      { 1: planFullStep('direction'), 2: planFullStep('order'), 3: planFullStep('missing') },
     ]),
 };
 

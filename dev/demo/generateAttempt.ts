@@ -50,8 +50,10 @@ const INJECTORS: Record<Outcome, (strokes: InkStroke[], strokeIndex: number) => 
  */
 export function generateAttempt(planned: PlannedAttempt): Attempt {
   const { strokeCount } = getKanji(planned.kanjiId);
+  // A fixed start repeats a kanji's mistakes on one stroke, as a child does.
+  const startIndex = Math.floor(strokeCount / 2);
   for (let offset = 0; offset < strokeCount; offset += 1) {
-    const attempt = writeAndGrade(planned, ((planned.seed + offset) % strokeCount) + 1);
+    const attempt = writeAndGrade(planned, ((startIndex + offset) % strokeCount) + 1);
     const outcomes = attempt.result === 'pass' ? ['pass'] : attempt.errors.map(({ kind }) => kind);
     if (outcomes.every((outcome) => outcome === planned.outcome)) return attempt;
   }
