@@ -36,6 +36,11 @@ export interface StrokeCapture {
   pendingStrokes: SharedValue<InkStroke[]>;
 }
 
+interface CaptureValues extends Omit<StrokeCapture, 'gesture'> {
+  /** The latest stylus pressure. */
+  pressure: SharedValue<number | undefined>;
+}
+
 interface CaptureReport {
   isTouched?: boolean;
   isStrokeStarted?: boolean;
@@ -58,7 +63,48 @@ function useReportHandler(callbacks: StrokeCallbacks): (report: CaptureReport) =
   }, []);
 }
 
-/** Records strokes on the UI thread. The JS thread hears of a stroke's start and end only. */
+function createPanGesture(
+  { contacts, pendingStrokes, pressure }: CaptureValues,
+  unitsPerPoint: number,
+  handleReport: (report: CaptureReport) => void,
+): PanGesture {
+  const recordTouches = (type: PointerInput['type'], event: GestureTouchEvent): void => {
+    'worklet';
+    // Events carry no timestamp. A busy JS thread cannot delay this reading.
+    const t = performance.now();
+    event.changedTouches.forEach(({ id, x, y }) => {
+      const sample = { t, x: x * unitsPerPoint, y: y * unitsPerPoint, pressure: pressure.get() };
+      const result = applyPointerInput(contacts.get(), { type, id, sample });
+      const { isStrokeStarted, isStrokeCancelled, finishedStroke } = result;
+      contacts.set(result.contacts);
+      if (finishedStroke) pendingStrokes.set([...pendingStrokes.get(), finishedStroke]);
+      if (isStrokeStarted || isStrokeCancelled || finishedStroke) {
+        scheduleOnRN(handleReport, { isStrokeStarted, isStrokeCancelled, finishedStroke });
+      }
+    });
+  };
+
+  // Touch events carry no pressure; the pan's own events do. Android can report more than 1.
+  const recordPressure = ({ stylusData }: PanGestureHandlerEventPayload): void => {
+    'worklet';
+    pressure.set(stylusData ? Math.min(1, Math.max(0, stylusData.pressure)) : undefined);
+  };
+
+  return Gesture.Pan()
+    .minDistance(0)
+    .onBegin((event) => {
+      recordPressure(event);
+      scheduleOnRN(handleReport, { isTouched: true });
+    })
+    .onUpdate(recordPressure)
+    .onTouchesDown((event) => recordTouches('down', event))
+    .onTouchesMove((event) => recordTouches('move', event))
+    .onTouchesUp((event) => recordTouches('up', event))
+    .onTouchesCancelled(() => contacts.set([]))
+    .onFinalize(() => scheduleOnRN(handleReport, { isTouched: false }));
+}
+
+/** Records strokes on the UI thread. Only a stroke's start and end reach the JS thread. */
 export function useStrokeCapture({
   size,
   testID,
@@ -70,43 +116,8 @@ export function useStrokeCapture({
   const handleReport = useReportHandler(callbacks);
 
   const gesture = useMemo(() => {
-    const unitsPerPoint = GRID_SIZE / size;
-
-    const recordTouches = (type: PointerInput['type'], event: GestureTouchEvent): void => {
-      'worklet';
-      // Events carry no timestamp. A busy JS thread cannot delay this reading.
-      const t = performance.now();
-      event.changedTouches.forEach(({ id, x, y }) => {
-        const sample = { t, x: x * unitsPerPoint, y: y * unitsPerPoint, pressure: pressure.get() };
-        const result = applyPointerInput(contacts.get(), { type, id, sample });
-        const { isStrokeStarted, isStrokeCancelled, finishedStroke } = result;
-        contacts.set(result.contacts);
-        if (finishedStroke) pendingStrokes.set([...pendingStrokes.get(), finishedStroke]);
-        if (isStrokeStarted || isStrokeCancelled || finishedStroke) {
-          scheduleOnRN(handleReport, { isStrokeStarted, isStrokeCancelled, finishedStroke });
-        }
-      });
-    };
-
-    // Touch events carry no pressure; the pan's own events do. Android can report more than 1.
-    const recordPressure = ({ stylusData }: PanGestureHandlerEventPayload): void => {
-      'worklet';
-      pressure.set(stylusData ? Math.min(1, Math.max(0, stylusData.pressure)) : undefined);
-    };
-
-    return Gesture.Pan()
-      .minDistance(0)
-      .withTestId(testID)
-      .onBegin((event) => {
-        recordPressure(event);
-        scheduleOnRN(handleReport, { isTouched: true });
-      })
-      .onUpdate(recordPressure)
-      .onTouchesDown((event) => recordTouches('down', event))
-      .onTouchesMove((event) => recordTouches('move', event))
-      .onTouchesUp((event) => recordTouches('up', event))
-      .onTouchesCancelled(() => contacts.set([]))
-      .onFinalize(() => scheduleOnRN(handleReport, { isTouched: false }));
+    const values = { contacts, pendingStrokes, pressure };
+    return createPanGesture(values, GRID_SIZE / size, handleReport).withTestId(testID);
   }, [size, testID, contacts, pendingStrokes, pressure, handleReport]);
 
   return { gesture, contacts, pendingStrokes };

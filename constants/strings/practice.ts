@@ -48,8 +48,7 @@ export const coachingStrings = {
     secondTouch: { title: '2か所に ふれたよ', message: '指1本かペンで もう一度書こう' },
     strokeLimit: { title: 'これより多くは書けないよ', message: '「全部消す」で 書き直そう' },
   },
-  meaning: { text: '意味', caption: 'Meaning' },
-  words: { text: 'この字を使う言葉', caption: 'Words' },
+  formatMeaning: (meaning: string): string => `意味：${meaning}`,
 };
 
 export const verdictStrings = {

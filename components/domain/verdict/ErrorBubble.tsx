@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     borderColor: palettes.fail.accent,
     ...shadows.card,
   },
+  dimmed: { opacity: 0.25 },
   reason: { flex: 1 },
   reasonText: { lineHeight: 16 },
 });

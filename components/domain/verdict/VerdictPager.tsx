@@ -40,7 +40,9 @@ export function VerdictPager({
         {pageIndex < adviceList.length ? (
           <AdviceRow advice={adviceList[pageIndex]} height={height} />
         ) : (
-          <View style={[styles.summary, { height, backgroundColor: palettes[heading.result].tint }]}>
+          <View
+            style={[styles.summary, { height, backgroundColor: palettes[heading.result].tint }]}
+          >
             <View style={styles.fill}>
               <VerdictHeading
                 {...heading}

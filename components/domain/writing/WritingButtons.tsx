@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { practiceStrings } from '../../../constants/strings/practice';
-import { MAX_FONT_SCALE, MIN_TARGET_SIZE, practicePalettes } from '../../../constants/theme';
+import { MIN_TARGET_SIZE, practicePalettes } from '../../../constants/theme';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useHasElapsed } from '../../../hooks/useHasElapsed';
 import type { WritingSession } from '../../../hooks/useWritingSession';
 import type { WritingLayout } from '../../../lib/layout/writingLayout';
@@ -51,7 +52,7 @@ export function WritingButtons({
   hasShowOrder,
   onCheck = session.checkInk,
 }: WritingButtonsProps): ReactElement {
-  const fontScale = Math.min(MAX_FONT_SCALE, useWindowDimensions().fontScale);
+  const fontScale = useFontScale();
   const isVerdictActionEnabled = useHasElapsed(session.verdict, DOUBLE_TAP_TIMEOUT_MS);
   const tools = getTools(session, hasShowOrder);
   const mainAction: ButtonAction = session.verdict

@@ -1,10 +1,16 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { coachingStrings } from '../../../constants/strings/practice';
-import { MAX_FONT_SCALE } from '../../../constants/theme';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { getCoachingLayout, MIN_COACHING_CARD_HEIGHT } from '../../../lib/layout/coachingLayout';
+import { useFontScale } from '../../../hooks/useFontScale';
+import { getStripLayout } from '../../../lib/ink/stripLayout';
+import {
+  fitStrokeStrip,
+  getBannerHeight,
+  getCoachingLayout,
+  MIN_COACHING_CARD_HEIGHT,
+} from '../../../lib/layout/coachingLayout';
 import type { Size } from '../../../lib/layout/rect';
 import { CoachingBanner } from '../../domain/writing/CoachingBanner';
 import { type CoachingState, getCoachingMessage } from '../../domain/writing/getCoachingMessage';
@@ -12,33 +18,48 @@ import { CaptionedLabel } from '../../ui/CaptionedLabel';
 import { Card } from '../../ui/Card';
 import { HintLine } from '../../ui/HintLine';
 import { getTracingMessage } from './getTracingMessage';
+import { TracingStrip } from './TracingStrip';
+import { MIN_WORD_CLUES_HEIGHT, WordClues } from './WordClues';
 
-interface CoachingCardProps {
-  session: CoachingState;
+interface CoachingCardProps extends CoachingState {
   /** The space to fill, in points. */
   size: Size;
 }
 
-/** Says what to do before Check. */
-export function CoachingCard({ session, size }: CoachingCardProps): ReactElement {
-  const { kanji, step } = session;
-  const settings = useAppStore((state) => state.settings);
-  const fontScale = Math.min(MAX_FONT_SCALE, useWindowDimensions().fontScale);
-  const message = getTracingMessage(session, settings) ?? getCoachingMessage(session);
+/** Says what to do before Check. Rows are dropped as the space gets shorter. */
+export const CoachingCard = memo(function CoachingCard({
+  size,
+  ...state
+}: CoachingCardProps): ReactElement {
+  const { kanji, step, strokes } = state;
+  const settings = useAppStore(({ settings }) => settings);
+  const layout = getCoachingLayout(size, useFontScale());
+  const message = getTracingMessage(state, settings) ?? getCoachingMessage(state);
   if (size.height < MIN_COACHING_CARD_HEIGHT) {
     return <CoachingBanner {...message} height={size.height} />;
   }
 
-  const { padding, gap, hasTitle, bannerHeight } = getCoachingLayout(size, fontScale);
+  const { padding, gap, hasTitle, reference } = layout;
+  // The writing hint and the strip reveal the order, so only Step 1 has them.
+  const note = step === 1 ? kanji.writingHint : coachingStrings.formatMeaning(kanji.meaning);
+  const strip = step === 1 ? fitStrokeStrip(kanji.strokeCount, reference) : undefined;
+  const hasWords = step !== 1 && reference.height >= MIN_WORD_CLUES_HEIGHT;
+  const stripHeight = strip ? getStripLayout(strip).height : 0;
+  const bannerHeight = getBannerHeight(layout, hasWords ? reference.height : stripHeight);
+
   return (
     <Card style={[styles.card, { padding, gap }]}>
-      {hasTitle && <CaptionedLabel label={coachingStrings.titles[step]} size="subtitle" isHeading />}
+      {hasTitle && (
+        <CaptionedLabel label={coachingStrings.titles[step]} size="subtitle" isHeading />
+      )}
       <CoachingBanner {...message} height={bannerHeight} />
-      <HintLine text={step === 1 ? kanji.writingHint : kanji.meaning} />
+      <HintLine text={note} />
+      {strip && <TracingStrip kanji={kanji} nextStrokeIndex={strokes.length + 1} {...strip} />}
+      {hasWords && <WordClues kanji={kanji} isAnswerHidden={step === 3} {...reference} />}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  card: { flex: 1 },
+  card: { flex: 1, justifyContent: 'space-between' },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 
 import { useWritingSession } from '../../../hooks/useWritingSession';
 import type { WritingLayout } from '../../../lib/layout/writingLayout';
@@ -22,9 +22,12 @@ interface StepViewProps {
 /** Steps 1–3. One instance serves every kanji and step, so that the canvas stays mounted. */
 export function StepView({ kanji, step, layout }: StepViewProps): ReactElement {
   const session = useWritingSession(kanji, step);
-  const { strokes, verdict } = session;
+  const { strokes, verdict, notice, playback } = session;
   const { checkInk, verdictAction, passMessage, flower, closeFlower } = useStepFlow(session);
   const handleTouchChange = usePagerLock(strokes.length > 0 && !verdict);
+  // The Step 1 hint grades the newest stroke, so the card renders after that stroke's ink.
+  const deferredStrokes = useDeferredValue(strokes);
+  const coachedStrokes = deferredStrokes.length < strokes.length ? deferredStrokes : strokes;
 
   return (
     <>
@@ -44,7 +47,14 @@ export function StepView({ kanji, step, layout }: StepViewProps): ReactElement {
             passMessage={passMessage}
           />
         ) : (
-          <CoachingCard session={session} size={layout.coaching} />
+          <CoachingCard
+            kanji={kanji}
+            step={step}
+            strokes={coachedStrokes}
+            notice={notice}
+            playback={playback}
+            size={layout.coaching}
+          />
         )}
       </Slot>
       <Slot rect={layout.buttons}>
@@ -57,7 +67,11 @@ export function StepView({ kanji, step, layout }: StepViewProps): ReactElement {
         />
       </Slot>
       {flower?.isVisible && (
-        <FlowerCelebration kanjiId={flower.kanjiId} strokes={flower.strokes} onClose={closeFlower} />
+        <FlowerCelebration
+          kanjiId={flower.kanjiId}
+          strokes={flower.strokes}
+          onClose={closeFlower}
+        />
       )}
     </>
   );
