@@ -16,5 +16,6 @@ export const knowledgeStrings = {
   formatStrokeCount: (strokeCount: number): string => `${strokeCount}画`,
   formatStrokeOrdinal: (strokeIndex: number): string => `${strokeIndex}画目`,
   formatRadicalName: (name: string, strokeCount: number): string => `${name}（${strokeCount}画）`,
+  formatUsageName: (word: string, reading: string): string => `${word}、${reading}`,
   formatAnimationName: (kanjiId: string): string => `「${kanjiId}」の書き順`,
 };

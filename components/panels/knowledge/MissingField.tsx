@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+import { knowledgeStrings } from '../../../constants/strings/knowledge';
+import { colors } from '../../../constants/theme';
+import { AppText } from '../../ui/AppText';
+
+export function MissingField(): ReactElement {
+  return <AppText color={colors.textMuted}>{knowledgeStrings.missingField}</AppText>;
+}
