@@ -1,9 +1,11 @@
+import { STROKE_POINT_COUNT } from '../../../constants/grid';
 import { getDistance, getPolylineLength } from '../../../lib/geometry/polyline';
 import type { Point } from '../../../types/geometry';
 import type { Ending, Stroke } from '../../../types/stroke';
-import { findEndingOverride } from './endingOverrides';
+import { getEndingOverrides } from './endingOverrides';
 import type { KanjiVgStroke } from './kanjiVg';
 import { samplePath } from './samplePath';
+import { trimHook } from './trimHook';
 
 export type LabelledStroke = Pick<Stroke, 'path' | 'ending' | 'displayEnding'>;
 
@@ -11,15 +13,16 @@ const SWEEP_TYPES = /^[㇒㇏㇇㇀]/u;
 const HOOK_TYPES = /^([㇚㇆㇈㇂㇙㇉]|(㇟b?|㇖[ab]|㇕va?)(\/|$))/u;
 /** Types that national guidance lets end with either a stop or a sweep. */
 const OPTIONAL_ENDING_TYPES = /^(㇜|㇖|㇋|㇑a?\/㇒|㇒\/㇑)$/u;
+/** The inner dot of 心. KanjiVG draws a flick toward the next dot, which is not taught. */
+const FLICKED_DOT_TYPE = '㇔a';
 
-const SAMPLE_COUNT = 64;
 /** A stop shorter than this many units has too few touch samples to measure its speed. */
 const MIN_CHECKED_STOP_LENGTH = 20;
 /** An end within this many units of another stroke touches it. */
 const CONTACT_DISTANCE = 4;
 
 function isRisingAtEnd(points: Point[]): boolean {
-  return points[points.length - 1].y < points[points.length - 4].y;
+  return points[points.length - 1].y < points[points.length - 2].y;
 }
 
 function getDisplayEnding(type: string, points: Point[]): Ending {
@@ -51,12 +54,16 @@ function isEndingChecked(
 }
 
 export function labelEndings(kanjiId: string, strokes: KanjiVgStroke[]): LabelledStroke[] {
-  const centreLines = strokes.map(({ path }) => samplePath(path, SAMPLE_COUNT));
-  return strokes.map(({ path, type }, index) => {
-    const override = findEndingOverride(kanjiId, index + 1);
-    if (override) return { path, ending: override.ending, displayEnding: override.ending };
-    const displayEnding = getDisplayEnding(type, centreLines[index]);
-    const isChecked = isEndingChecked(displayEnding, type, index, centreLines);
-    return { path, ending: isChecked ? displayEnding : 'none', displayEnding };
+  const overrides = getEndingOverrides(kanjiId, strokes.length);
+  const paths = strokes.map(({ path, type }, index) =>
+    type === FLICKED_DOT_TYPE || overrides[index]?.trimHook ? trimHook(path) : path,
+  );
+  const centreLines = paths.map((path) => samplePath(path, STROKE_POINT_COUNT));
+  return strokes.map(({ type }, index) => {
+    const override = overrides[index];
+    const displayEnding = override?.ending ?? getDisplayEnding(type, centreLines[index]);
+    const isChecked =
+      override?.isChecked ?? isEndingChecked(displayEnding, type, index, centreLines);
+    return { path: paths[index], ending: isChecked ? displayEnding : 'none', displayEnding };
   });
 }
