@@ -70,7 +70,7 @@ describe('entry file', () => {
   });
 
   it('names a misspelled field', () => {
-    expectContentError({ promptFrase: ON_WORD }, 'document: Unrecognized key: "promptFrase"');
+    expectContentError({ promptFrase: ON_WORD }, 'promptFrase: Invalid key');
   });
 
   it('rejects a reading that mixes scripts', () => {
@@ -97,11 +97,17 @@ describe('usages', () => {
   });
 
   it('rejects fewer than 2 words', () => {
-    expectContentError({ usages: [ON_WORD] }, 'usages: Too small');
+    expectContentError(
+      { usages: [ON_WORD] },
+      'usages: Invalid length: Expected >=2 but received 1',
+    );
   });
 
   it('rejects more than 4 words', () => {
-    expectContentError({ usages: Array(5).fill(ON_WORD) }, 'usages: Too big');
+    expectContentError(
+      { usages: Array(5).fill(ON_WORD) },
+      'usages: Invalid length: Expected <=4 but received 5',
+    );
   });
 
   it('rejects a word of 6 characters', () => {
@@ -184,7 +190,10 @@ describe('Step 3 prompt', () => {
 
 describe('prose', () => {
   it('rejects an origin of 24 characters', () => {
-    expectContentError({ origin: 'あ'.repeat(24) }, 'origin: Too small');
+    expectContentError(
+      { origin: 'あ'.repeat(24) },
+      'origin: Invalid length: Expected >=25 but received 24',
+    );
   });
 
   it.each(['meaning', 'origin', 'writingHint'] as const)(

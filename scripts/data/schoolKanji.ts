@@ -1,10 +1,10 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { readContentFile } from './contentFile';
 
 const ROWS_BY_GRADE = readContentFile(
   'school-kanji.yaml',
-  z.record(z.string(), z.array(z.string())),
+  v.record(v.string(), v.array(v.string())),
 );
 
 /** Returns the kanji taught in `grades`, in the order of the official list. */

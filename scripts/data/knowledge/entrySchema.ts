@@ -1,64 +1,82 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { isFuriganaMarkup, joinText, parseFurigana } from './furigana';
 import { parseReading } from './readings';
 
 const MAX_WORD_LENGTH = 5;
 const MAX_PROMPT_PHRASE_LENGTH = 8;
+const READING_TEXT = /^([ァ-ヺ]+|[ぁ-ゖ]+(\.[ぁ-ゖ]+)?)$/;
 
-const readingSchema = z
-  .strictObject({
-    text: z.string().regex(/^([ァ-ヺ]+|[ぁ-ゖ]+(\.[ぁ-ゖ]+)?)$/, {
-      error: ({ input }) => `expected a reading such as エイ or うつ.る, received "${input}"`,
-    }),
-    stage: z.enum(['elementary', 'juniorHigh', 'highSchool']),
-  })
-  .transform(({ text, stage }) => parseReading(text, stage));
+const positiveIntegerSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
+const textSchema = v.pipe(v.string(), v.nonEmpty());
 
-const radicalSchema = z.strictObject({
-  form: z.string().length(1),
-  name: z.string().min(1),
-  strokeCount: z.int().positive(),
-  number: z.int().min(1).max(214),
+const readingSchema = v.pipe(
+  v.strictObject({
+    text: v.pipe(
+      v.string(),
+      v.regex(
+        READING_TEXT,
+        ({ input }) => `expected a reading such as エイ or うつ.る, received "${input}"`,
+      ),
+    ),
+    stage: v.picklist(['elementary', 'juniorHigh', 'highSchool']),
+  }),
+  v.transform(({ text, stage }) => parseReading(text, stage)),
+);
+
+const radicalSchema = v.strictObject({
+  form: v.pipe(v.string(), v.length(1)),
+  name: textSchema,
+  strokeCount: positiveIntegerSchema,
+  number: v.pipe(positiveIntegerSchema, v.maxValue(214)),
 });
 
-const furiganaSchema = z
-  .string()
-  .refine(isFuriganaMarkup, {
-    error: ({ input }) => `expected furigana markup such as 映[うつ]る, received "${input}"`,
-  })
-  .transform(parseFurigana);
-
-const wordSchema = furiganaSchema.refine(
-  (segments) => joinText(segments).length <= MAX_WORD_LENGTH,
-  `expected at most ${MAX_WORD_LENGTH} characters without furigana`,
+const furiganaSchema = v.pipe(
+  v.string(),
+  v.check(
+    isFuriganaMarkup,
+    ({ input }) => `expected furigana markup such as 映[うつ]る, received "${input}"`,
+  ),
+  v.transform(parseFurigana),
 );
 
-const promptPhraseSchema = furiganaSchema.refine(
-  (segments) => joinText(segments).length <= MAX_PROMPT_PHRASE_LENGTH,
-  `expected at most ${MAX_PROMPT_PHRASE_LENGTH} characters without furigana`,
+const wordSchema = v.pipe(
+  furiganaSchema,
+  v.check(
+    (segments) => joinText(segments).length <= MAX_WORD_LENGTH,
+    `expected at most ${MAX_WORD_LENGTH} characters without furigana`,
+  ),
 );
 
-const strokeRangeSchema = z
-  .tuple([z.int().positive(), z.int().positive()])
-  .refine(([firstIndex, lastIndex]) => firstIndex <= lastIndex, 'expected an ascending range');
+const promptPhraseSchema = v.pipe(
+  furiganaSchema,
+  v.check(
+    (segments) => joinText(segments).length <= MAX_PROMPT_PHRASE_LENGTH,
+    `expected at most ${MAX_PROMPT_PHRASE_LENGTH} characters without furigana`,
+  ),
+);
 
-const componentSchema = z.strictObject({
-  strokeRanges: z.array(strokeRangeSchema).min(1),
-  role: z.enum(['meaning', 'sound', 'picture']),
-  label: z.string().min(1).max(5),
+const strokeRangeSchema = v.pipe(
+  v.strictTuple([positiveIntegerSchema, positiveIntegerSchema]),
+  v.check(([firstIndex, lastIndex]) => firstIndex <= lastIndex, 'expected an ascending range'),
+);
+
+const componentSchema = v.strictObject({
+  strokeRanges: v.pipe(v.array(strokeRangeSchema), v.nonEmpty()),
+  role: v.picklist(['meaning', 'sound', 'picture']),
+  label: v.pipe(textSchema, v.maxLength(5)),
 });
 
 /** The format of `content/kanji/<kanji>.yaml`. Rules that span fields are in `validateEntry`. */
-export const entrySchema = z.strictObject({
-  readings: z.array(readingSchema).min(1),
+export const entrySchema = v.strictObject({
+  readings: v.pipe(v.array(readingSchema), v.nonEmpty()),
   radical: radicalSchema,
-  meaning: z.string().min(1).max(40),
-  usages: z.array(wordSchema).min(2).max(4),
-  promptPhrase: promptPhraseSchema.optional(),
-  origin: z.string().min(25).max(120),
-  components: z.array(componentSchema).min(1),
-  writingHint: z.string().min(1).max(50),
+  meaning: v.pipe(textSchema, v.maxLength(40)),
+  usages: v.pipe(v.array(wordSchema), v.minLength(2), v.maxLength(4)),
+  promptPhrase: v.optional(promptPhraseSchema),
+  origin: v.pipe(v.string(), v.minLength(25), v.maxLength(120)),
+  components: v.pipe(v.array(componentSchema), v.nonEmpty()),
+  writingHint: v.pipe(textSchema, v.maxLength(50)),
 });
 
-export type KanjiEntry = z.infer<typeof entrySchema>;
+export type KanjiEntry = v.InferOutput<typeof entrySchema>;
