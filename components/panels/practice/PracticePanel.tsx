@@ -6,6 +6,7 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { getKanji } from '../../../lib/kanji/kanjiData';
 import { Slot } from '../../domain/writing/Slot';
 import { WritingFrame } from '../../domain/writing/WritingFrame';
+import { KnowledgeView } from '../knowledge/KnowledgeView';
 import { KanjiHeader } from './KanjiHeader';
 import { StepSwitcher } from './StepSwitcher';
 import { StepView } from './StepView';
@@ -37,7 +38,11 @@ export function PracticePanel(): ReactElement {
           <Slot rect={layout.header}>
             <KanjiHeader kanji={kanji} isAnswerHidden={view === 3} size={layout.header} />
           </Slot>
-          {view !== 'knowledge' && <StepView kanji={kanji} step={view} layout={layout} />}
+          {view === 'knowledge' ? (
+            <KnowledgeView kanji={kanji} layout={layout} />
+          ) : (
+            <StepView kanji={kanji} step={view} layout={layout} />
+          )}
         </>
       )}
     </WritingFrame>

@@ -5,10 +5,13 @@ import { roundCoordinate } from './samplePath';
 
 /** KanjiVG draws 3 units wide, so a path that ends this near another is meant to join it. */
 const JOIN_DISTANCE = 3.7;
+/** The same for a downward stroke that hangs from another, as in 亡 and 舌. */
+const HANGING_JOIN_DISTANCE = 5.1;
+const MIN_HANGING_SAMPLE_COUNT = 29;
 /** Clear space sought between a cap and a stroke that it does not join, in units. */
 const MIN_GAP = 1.3;
 const MAX_GAP_INSET = 1.8;
-const MAX_JOIN_INSET = 3;
+const MAX_JOIN_INSET = 4;
 /** A join within this many samples of the other stroke's end is a corner, and stays as it is. */
 const CORNER_SAMPLE_COUNT = 3;
 /** Below this sine of the angle between them, two strokes run alongside rather than join. */
@@ -33,6 +36,11 @@ function findContact(point: Point, strokes: NibSample[][]): Contact | undefined 
     }
   }
   return nearest;
+}
+
+function isHanging([cap, inner]: NibSample[], { samples, index, distance }: Contact): boolean {
+  const slopeDegrees = (Math.atan2(inner.y - cap.y, inner.x - cap.x) * 180) / Math.PI;
+  return slopeDegrees > 84 && slopeDegrees < 120 && cap.y - samples[index].y > distance / 2;
 }
 
 function getJoinInset([cap, inner]: NibSample[], { samples, index }: Contact): number {
@@ -61,7 +69,10 @@ export function fitInset(
 ): number {
   const contact = findContact(pathEnd, otherStrokes);
   if (!contact) return 0;
-  if (contact.distance < JOIN_DISTANCE) return roundCoordinate(getJoinInset(samples, contact));
+  const isLong = samples.length > MIN_HANGING_SAMPLE_COUNT;
+  const joinDistance =
+    isLong && isHanging(samples, contact) ? HANGING_JOIN_DISTANCE : JOIN_DISTANCE;
+  if (contact.distance < joinDistance) return roundCoordinate(getJoinInset(samples, contact));
   const gap = contact.distance - samples[0].radius - contact.samples[contact.index].radius;
   return roundCoordinate(Math.max(0, Math.min(MAX_GAP_INSET, MIN_GAP - gap)));
 }

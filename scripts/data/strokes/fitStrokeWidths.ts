@@ -11,15 +11,18 @@ const CONTACT_DISTANCE = 4.5;
 /** Clear space sought between two strokes that do not touch, in units. */
 const MIN_GAP = 1.1;
 /** A stroke narrower than this part of its neighbours' width would look like another pen's. */
-const MIN_WIDTH_FRACTION = 0.85;
+const MIN_WIDTH_FRACTION = 0.88;
 
 /** Returns the largest common width at which two strokes, given at width 1, stay apart. */
 function getSeparatingWidth(first: NibSample[], second: NibSample[]): number {
+  // A cap is kept clear by its inset instead.
+  const caps = [first[0], first[first.length - 1], second[0], second[second.length - 1]];
   let width = Infinity;
   for (const sample of first) {
     for (const other of second) {
       const distance = getDistance(sample, other);
       if (distance < CONTACT_DISTANCE) return Infinity;
+      if (caps.includes(sample) || caps.includes(other)) continue;
       width = Math.min(width, (distance - MIN_GAP) / (sample.radius + other.radius));
     }
   }
