@@ -1,5 +1,5 @@
 import type { Point } from '../../types/geometry';
-import { getDistance } from '../geometry/polyline';
+import { getDistance, getTurnAngle } from '../geometry/polyline';
 import { POINT_SPACING } from './centreLine';
 
 /** Radius of a stroke number's circle, in units: 15 pt across in the smallest writing square. */
@@ -16,6 +16,11 @@ const MAX_ENTRY_FRACTION = 0.8;
 /** An arrow starts after this fraction of the entry, which keeps two arrows at a corner apart. */
 const ARROW_INSET_FRACTION = 0.15;
 const MIN_SHAFT_POINT_COUNT = 6;
+/** An arrow that follows a number may run past the entry to reach this size. */
+const PREFERRED_SHAFT_POINT_COUNT = 11;
+const NUMBER_CLEARANCE = NUMBER_RADIUS + ARROW_LINE_WIDTH;
+/** An arrow is shortened until its head is off a corner. */
+const MAX_HEAD_TURN_DEGREES = 10;
 const BARB_LENGTH = 1.8;
 const BARB_ANGLE = 0.62;
 /** An arrow is shortened until its tip is this many units from every other stroke's entry. */
@@ -41,17 +46,23 @@ export function getEntry(centreLine: readonly Point[]): Point[] {
   return centreLine.slice(0, Math.ceil(pointCount));
 }
 
-/** Returns the part of an entry that its number, which may lie on it, leaves for the arrow. */
-function getArrowRange(entry: Point[], numberPosition: Point): Point[] {
+/** Returns the index in `entry` at which the arrow starts: after the number, if it lies there. */
+function findTailIndex(entry: Point[], numberPosition: Point): number {
   const coveredIndex = entry.findLastIndex(
-    (point) => getDistance(point, numberPosition) < NUMBER_RADIUS + ARROW_LINE_WIDTH,
+    (point) => getDistance(point, numberPosition) < NUMBER_CLEARANCE,
   );
-  return entry.slice(Math.max(coveredIndex + 1, Math.floor(ARROW_INSET_FRACTION * entry.length)));
+  return Math.max(coveredIndex + 1, Math.floor(ARROW_INSET_FRACTION * entry.length));
 }
 
 export function hasRoomForArrow(entry: Point[], numberPosition: Point): boolean {
+  return findTailIndex(entry, numberPosition) <= Math.max(0, entry.length - MIN_SHAFT_POINT_COUNT);
+}
+
+function isStraightBefore(points: Point[], index: number): boolean {
   return (
-    getArrowRange(entry, numberPosition).length >= Math.min(MIN_SHAFT_POINT_COUNT, entry.length)
+    index >= 4 &&
+    Math.abs(getTurnAngle(points[index - 4], points[index - 2], points[index])) <
+      MAX_HEAD_TURN_DEGREES
   );
 }
 
@@ -69,15 +80,22 @@ function getArrowHead(shaft: Point[]): Point[] {
 /** Returns the direction arrow of each stroke of a character. */
 export function getArrows(strokes: readonly AnnotatedStroke[]): Arrow[] {
   const entries = strokes.map(({ centreLine }) => getEntry(centreLine));
-  return entries.map((entry, index) => {
+  return strokes.map(({ centreLine, numberPosition }, index) => {
+    const entry = entries[index];
     const obstacles = entries.filter((other) => other !== entry).flat();
-    const range = getArrowRange(entry, strokes[index].numberPosition);
+    const isClear = (tip: Point): boolean =>
+      obstacles.every((point) => getDistance(tip, point) >= TIP_CLEARANCE) &&
+      strokes.every((other) => getDistance(tip, other.numberPosition) >= NUMBER_CLEARANCE);
+    const tailIndex = findTailIndex(entry, numberPosition);
+    const preferredEnd = Math.min(
+      tailIndex + PREFERRED_SHAFT_POINT_COUNT,
+      MAX_ENTRY_FRACTION * centreLine.length,
+    );
+    const range = centreLine.slice(tailIndex, Math.max(entry.length, Math.ceil(preferredEnd)));
     const clearCount =
-      1 +
-      range.findLastIndex((tip) =>
-        obstacles.every((point) => getDistance(tip, point) >= TIP_CLEARANCE),
-      );
-    const shaft = clearCount >= MIN_SHAFT_POINT_COUNT ? range.slice(0, clearCount) : range;
+      range.findLastIndex((tip, tipIndex) => isStraightBefore(range, tipIndex) && isClear(tip)) + 1;
+    const shaft =
+      clearCount >= MIN_SHAFT_POINT_COUNT ? range.slice(0, clearCount) : entry.slice(tailIndex);
     return { shaft, head: getArrowHead(shaft) };
   });
 }

@@ -10,7 +10,7 @@ interface Candidate extends Point {
 }
 
 /** Candidates lie on rings around the stroke's start. All lengths are in units. */
-const RING_RADII = [1, 2.5, 4, 5, 5.75, 6.5, 7.5, 9];
+const RING_RADII = [0.75, 2.25, 3.75, 4.5, 5.25, 6, 6.75, 8.25];
 const RING_POINT_COUNT = 24;
 /** Nothing farther than this from a stroke's start affects its number. */
 const SEARCH_RADIUS = 16;
@@ -28,8 +28,12 @@ const REFINEMENT_PASS_COUNT = 2;
 /** Costs are relative to one unit of distance from the stroke's start. */
 const COST_WEIGHTS = {
   perDegreeOffAxis: 0.035,
-  perUnitOverOwnStroke: 1.7,
-  perUnitOverOtherStroke: 1.5,
+  perUnitOverOwnStroke: 3,
+  /** A number centred on its stroke is tidier than one that half covers it. */
+  centredOnOwnStroke: 7.5,
+  perUnitAlongOwnStroke: 0.4,
+  perUnitOffCentre: 5,
+  perUnitOverOtherStroke: 1.2,
   perUnitOverArrow: 8,
   perUnitOfAmbiguity: 8,
 };
@@ -100,10 +104,16 @@ function rankCandidates(strokes: NibSample[][], anchors: Point[][], index: numbe
       AMBIGUITY_MARGIN +
       getNearestDistance(position, ownAnchors) -
       getNearestDistance(position, otherAnchors);
+    const distance = getDistance(position, start);
+    const besideCost =
+      distance + COST_WEIGHTS.perUnitOverOwnStroke * getOverlapDepth(position, ownSamples);
+    const centredCost =
+      COST_WEIGHTS.centredOnOwnStroke +
+      COST_WEIGHTS.perUnitAlongOwnStroke * distance +
+      COST_WEIGHTS.perUnitOffCentre * getNearestDistance(position, ownEntry);
     return (
-      getDistance(position, start) +
       COST_WEIGHTS.perDegreeOffAxis * Math.min(turnAngle, 180 - turnAngle) +
-      COST_WEIGHTS.perUnitOverOwnStroke * getOverlapDepth(position, ownSamples) +
+      Math.min(besideCost, centredCost) +
       COST_WEIGHTS.perUnitOverOtherStroke * getOverlapDepth(position, otherSamples) +
       COST_WEIGHTS.perUnitOverArrow * Math.max(0, arrowOverlap) +
       COST_WEIGHTS.perUnitOfAmbiguity * Math.max(0, ambiguity)
