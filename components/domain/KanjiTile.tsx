@@ -42,13 +42,13 @@ export const KanjiTile = memo(function KanjiTile({
       style={[styles.tile, { width: size, height: size }, hasFlower && styles.floweredTile]}
     >
       {isCurrent && <View style={styles.outline} />}
-      <GlyphText fontSize={Math.round(size * 0.55)} style={{ marginBottom: size * 0.08 }}>
+      <GlyphText fontSize={Math.round(size * 0.55)} style={{ marginBottom: size * 0.1 }}>
         {kanjiId}
       </GlyphText>
       {passedSteps.length > 0 && <StepDots passedSteps={passedSteps} tileSize={size} />}
       {hasFlower && (
         <View style={styles.flower}>
-          <Flower size={Math.round(14 + size * 0.18)} />
+          <Flower size={Math.round(7 + size * 0.24)} />
         </View>
       )}
     </PressableSurface>
@@ -62,13 +62,14 @@ interface StepDotsProps {
 
 /** A passed step is a filled dot, and any other a ring, so the state does not rely on colour. */
 function StepDots({ passedSteps, tileSize }: StepDotsProps): ReactElement {
+  const dotSize = Math.round(4 + tileSize * 0.04);
   return (
     <View style={[styles.dots, { bottom: Math.round(tileSize * 0.085) }]}>
       {STEPS.map((step) => (
         <View
           key={step}
           style={[
-            styles.dot,
+            { width: dotSize, height: dotSize, borderRadius: dotSize / 2 },
             passedSteps.includes(step)
               ? { backgroundColor: practicePalettes[step].accent }
               : styles.unpassedDot,
@@ -97,6 +98,5 @@ const styles = StyleSheet.create({
   },
   flower: { position: 'absolute', top: -FLOWER_OVERHANG, right: -FLOWER_OVERHANG },
   dots: { position: 'absolute', flexDirection: 'row', gap: spacing.xs },
-  dot: { width: 8, height: 8, borderRadius: radii.full },
   unpassedDot: { borderWidth: 1.5, borderColor: colors.guide },
 });

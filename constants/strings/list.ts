@@ -1,7 +1,7 @@
 export const listStrings = {
   counter: { text: '花まる', caption: 'flowers' },
   complete: { text: 'ぜんぶ花まる！', caption: 'All flowers' },
-  completeMessage: 'おめでとう！ 6年生の漢字を ぜんぶ書けたね。',
+  completeMessage: '6年生の漢字を ぜんぶ書けたね。\nほんとうに おめでとう！',
   start: { text: 'はじめよう', caption: 'Start' },
   resume: { text: 'つづきから', caption: 'Continue' },
   next: { text: '次の字へ', caption: 'Continue' },
@@ -45,16 +45,18 @@ export const listStrings = {
   },
 
   showAll: { text: 'すべての字を見る', caption: 'Show all' },
-  emptyTitles: {
-    all: { text: '見つからなかったよ', caption: 'No match' },
-    noFlower: { text: 'まだの字は ないよ', caption: 'Every kanji has a flower' },
-    difficult: { text: 'にがてな字は ないよ', caption: 'No difficult kanji' },
-  },
-  emptyMessages: {
-    all: '読みのはじめの部分か、漢字を入れてみよう。',
-    noFlower: 'どの字にも 花まるがついているね。',
-    difficult: '最近の5回で 3回以上まちがえた字が、ここに集まるよ。',
+  noMatch: { text: '見つからなかったよ', caption: 'No match' },
+  noMatchAdvice: '読みのはじめか、漢字を入れてみよう。',
+  emptyFilters: {
+    noFlower: {
+      title: { text: 'まだの字は ないよ', caption: 'Every kanji has a flower' },
+      message: 'どの字にも 花まるがついているね。',
+    },
+    difficult: {
+      title: { text: 'にがてな字は ないよ', caption: 'No difficult kanji' },
+      message: '最近の5回で 3回以上まちがえた字が\nここに集まるよ。',
+    },
   },
   formatOutsideGrade: (characters: string[], isTruncated: boolean): string =>
-    `「${characters.join('・')}」${isTruncated ? 'など' : ''}は、6年生で習う漢字ではないよ。`,
+    `「${characters.join('・')}」${isTruncated ? 'など' : ''}は、6年生の漢字ではないよ。`,
 };

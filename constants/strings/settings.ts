@@ -19,7 +19,7 @@ export const settingsStrings = {
   endingCheckDescription: '画の終わり方も見ます',
   overshootCheck: { text: 'はみ出し', caption: 'Overshoot check' },
   overshootCheckDescription: '画の つき出しすぎも見ます',
-  gradingFootnote: '次の答え合わせから変わります。集めた花まるは そのままです。',
+  gradingFootnote: '設定を変えても、集めた花まるは そのままです。',
   hand: { text: '書く手', caption: 'Writing hand' },
   hands: {
     left: { text: '左手', caption: 'Left' },
@@ -39,7 +39,7 @@ export const resetStrings = {
     failed: { text: '記録を消せませんでした', caption: "Couldn't reset progress" },
   },
   formatWarning: (flowerCount: number): string =>
-    `${flowerCount > 0 ? `花まる${flowerCount}個と、` : ''}これまでの練習の記録が消えます。元にはもどせません。設定は残ります。`,
+    `${flowerCount > 0 ? `花まる${flowerCount}個と、` : ''}これまでの練習の記録が消えます。\n元にはもどせません。設定は残ります。`,
   outcomeMessages: {
     done: 'また1字目から、花まるを集めましょう。',
     failed: 'もう一度ためしてください。うまくいかないときは、アプリを開き直してください。',

@@ -22,6 +22,8 @@ interface ActionCardProps {
   size: ActionCardSize;
   /** The card shares its row's full width. */
   isStretched: boolean;
+  /** A small card has no arrow, so the screen's main action is filled with its accent instead. */
+  isPrimary?: boolean;
   onPress: () => void;
 }
 
@@ -32,9 +34,11 @@ export function ActionCard({
   palette,
   size,
   isStretched,
+  isPrimary = false,
   onPress,
 }: ActionCardProps): ReactElement {
   const symbolSize = SYMBOL_SIZES[size];
+  const isFilled = isPrimary && size === 'small';
   const detail = 'kanjiId' in symbol ? `${symbol.kanjiId} ${description}` : description;
   return (
     <PressableSurface
@@ -44,11 +48,14 @@ export function ActionCard({
         styles.card,
         size === 'small' ? styles.stack : styles.row,
         isStretched && styles.fill,
+        isFilled && { backgroundColor: palette.accent },
       ]}
     >
       <View style={[styles.symbol, { height: symbolSize * 1.2 }]}>
         {'kanjiId' in symbol ? (
-          <GlyphText fontSize={symbolSize}>{symbol.kanjiId}</GlyphText>
+          <GlyphText fontSize={symbolSize} color={isFilled ? colors.textOnAccent : colors.text}>
+            {symbol.kanjiId}
+          </GlyphText>
         ) : (
           <Icon name={symbol.icon} size={symbolSize * 0.9} color={palette.accent} />
         )}
@@ -63,7 +70,12 @@ export function ActionCard({
       )}
       {size === 'regular' && <CaptionedLabel label={label} />}
       {size === 'small' ? (
-        <CaptionedLabel label={label} layout="centred" size="caption" color={palette.accent} />
+        <CaptionedLabel
+          label={label}
+          layout="centred"
+          size="caption"
+          color={isFilled ? colors.textOnAccent : palette.accent}
+        />
       ) : (
         <View style={[styles.arrow, { backgroundColor: palette.accent }]}>
           <Icon name="arrow-forward" size={18} color={colors.textOnAccent} />

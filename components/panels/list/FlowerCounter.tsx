@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Bar } from 'react-native-progress';
 
@@ -10,32 +10,26 @@ import { AppText } from '../../ui/AppText';
 import { CaptionedLabel, formatLabel } from '../../ui/CaptionedLabel';
 import { Card } from '../../ui/Card';
 
-const IN_PROGRESS_COLORS = {
-  card: colors.surface,
-  label: undefined,
-  count: palettes.brand.accent,
-  total: colors.textMuted,
-  bar: palettes.brand.accent,
-};
-
-const COMPLETE_COLORS = {
-  card: palettes.brand.accent,
-  label: colors.textOnAccent,
-  count: colors.textOnAccent,
-  total: colors.textOnAccent,
-  bar: colors.highlightTint,
-};
+/** Lengths are in points. A card narrower than `minMarkWidth` omits the flower mark. */
+const METRICS = {
+  regular: { labelSize: 'label', countSize: 'heading', markSize: 56, minMarkWidth: 270 },
+  compact: { labelSize: 'small', countSize: 'title', markSize: 42, minMarkWidth: 230 },
+} as const;
 
 interface FlowerCounterProps {
   flowerCount: number;
-  /** Omits the flower mark and uses smaller text, for a phone. */
+  /** Smaller text and padding, for a phone. */
   isCompact: boolean;
 }
 
 /** "flowers N / total" over a progress bar. It counts every kanji, whatever the list shows. */
 export function FlowerCounter({ flowerCount, isCompact }: FlowerCounterProps): ReactElement {
+  const { labelSize, countSize, markSize, minMarkWidth } =
+    METRICS[isCompact ? 'compact' : 'regular'];
+  const [cardWidth, setCardWidth] = useState<number>();
+  const hasMark = cardWidth === undefined ? !isCompact : cardWidth >= minMarkWidth;
   const totalCount = ALL_KANJI.length;
-  const counterColors = flowerCount === totalCount ? COMPLETE_COLORS : IN_PROGRESS_COLORS;
+
   return (
     <Card
       accessible
@@ -44,30 +38,21 @@ export function FlowerCounter({ flowerCount, isCompact }: FlowerCounterProps): R
       aria-valuemin={0}
       aria-valuemax={totalCount}
       aria-valuenow={flowerCount}
-      style={[
-        styles.card,
-        isCompact && styles.compactCard,
-        { backgroundColor: counterColors.card },
-      ]}
+      onLayout={(event) => setCardWidth(event.nativeEvent.layout.width)}
+      style={[styles.card, isCompact ? styles.compact : styles.regular]}
     >
-      {!isCompact && <FlowerMark size={56} fillColor={palettes.brand.tint} />}
+      {hasMark && <FlowerMark size={markSize} fillColor={palettes.brand.tint} />}
       <View style={styles.body}>
         <View style={styles.textRow}>
-          <CaptionedLabel
-            label={listStrings.counter}
-            size={isCompact ? 'small' : 'label'}
-            color={counterColors.label}
-          />
-          <AppText size={isCompact ? 'title' : 'heading'} font="bold" color={counterColors.count}>
-            {flowerCount}
-            <AppText
-              size={isCompact ? 'small' : 'label'}
-              color={counterColors.total}
-              style={styles.total}
-            >
+          <CaptionedLabel label={listStrings.counter} size={labelSize} />
+          <View style={styles.fraction}>
+            <AppText size={countSize} font="bold" color={palettes.brand.accent}>
+              {flowerCount}
+            </AppText>
+            <AppText size={labelSize} color={colors.textMuted}>
               {` / ${totalCount}`}
             </AppText>
-          </AppText>
+          </View>
         </View>
         <Bar
           progress={flowerCount / totalCount}
@@ -76,7 +61,7 @@ export function FlowerCounter({ flowerCount, isCompact }: FlowerCounterProps): R
           height={isCompact ? 10 : 12}
           borderWidth={0}
           borderRadius={radii.sm}
-          color={counterColors.bar}
+          color={palettes.brand.accent}
           unfilledColor={palettes.brand.tint}
         />
       </View>
@@ -85,16 +70,10 @@ export function FlowerCounter({ flowerCount, isCompact }: FlowerCounterProps): R
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    paddingVertical: spacing.lg,
-  },
-  compactCard: { paddingVertical: spacing.sm, paddingHorizontal: spacing.md },
-  body: { flex: 1, gap: spacing.xs },
+  card: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  regular: { gap: spacing.lg, paddingVertical: spacing.md, minHeight: 88 },
+  compact: { gap: spacing.md, paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
+  body: { flex: 1, gap: 6, paddingBottom: spacing.xxs },
   textRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  // A nested line height would replace that of the larger count.
-  total: { lineHeight: undefined },
+  fraction: { flexDirection: 'row', alignItems: 'baseline' },
 });

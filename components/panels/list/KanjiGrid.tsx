@@ -11,6 +11,7 @@ import type { GridLayout } from './listLayout';
 import { SectionHeader } from './SectionHeader';
 import { SectionIndex } from './SectionIndex';
 import { TileRow } from './TileRow';
+import { useScrollAnchor } from './useScrollAnchor';
 import { useScrollToNewFlower } from './useScrollToNewFlower';
 import { useSectionNavigation } from './useSectionNavigation';
 
@@ -34,6 +35,7 @@ export function KanjiGrid({
 }: KanjiGridProps): ReactElement {
   const listRef = useRef<FlashListRef<GridItem>>(null);
   const navigation = useSectionNavigation(listRef, items);
+  const { saveAnchor, restoreAnchor } = useScrollAnchor(listRef, items);
   useScrollToNewFlower(listRef, items, hasCompletionCard);
 
   const renderItem = useCallback<ListRenderItem<GridItem>>(
@@ -54,6 +56,8 @@ export function KanjiGrid({
   return (
     <View style={styles.container}>
       <FlashList
+        // A new tile size invalidates every row height that the list has cached.
+        key={layout.tileSize}
         ref={listRef}
         testID="kanji-grid"
         data={items}
@@ -62,7 +66,11 @@ export function KanjiGrid({
         getItemType={getItemType}
         stickyHeaderIndices={navigation.headerIndices}
         maintainVisibleContentPosition={{ disabled: true }}
-        onScroll={navigation.trackScroll}
+        onScroll={() => {
+          navigation.trackScroll();
+          saveAnchor();
+        }}
+        onLoad={restoreAnchor}
         ListHeaderComponent={hasCompletionCard ? CompletionCard : null}
         ListHeaderComponentStyle={margins}
         ListFooterComponent={notice ? <HintLine text={notice} /> : null}

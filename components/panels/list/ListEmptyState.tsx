@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { listStrings } from '../../../constants/strings/list';
-import { palettes, spacing } from '../../../constants/theme';
+import { colors, palettes, spacing } from '../../../constants/theme';
 import type { KanjiFilter } from '../../../lib/kanji/filterKanji';
+import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
+import { CaptionedLabel } from '../../ui/CaptionedLabel';
 import { EmptyState } from '../../ui/EmptyState';
+import { IconBadge } from '../../ui/IconBadge';
 
-const APPEARANCES = {
-  all: { icon: 'search', palette: palettes.blue },
+const FILTER_APPEARANCES = {
   noFlower: { icon: 'trophy-outline', palette: palettes.brand },
   difficult: { icon: 'happy-outline', palette: palettes.teal },
 } as const;
@@ -22,6 +24,7 @@ interface ListEmptyStateProps {
 }
 
 export function ListEmptyState({ filter, notice, onShowAll }: ListEmptyStateProps): ReactElement {
+  const button = <Button label={listStrings.showAll} onPress={onShowAll} style={styles.button} />;
   return (
     <ScrollView
       style={styles.scrollView}
@@ -29,20 +32,36 @@ export function ListEmptyState({ filter, notice, onShowAll }: ListEmptyStateProp
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
     >
-      <EmptyState
-        {...APPEARANCES[filter]}
-        title={listStrings.emptyTitles[filter]}
-        message={filter === 'all' && notice ? notice : listStrings.emptyMessages[filter]}
-      >
-        <Button label={listStrings.showAll} onPress={onShowAll} style={styles.button} />
-      </EmptyState>
+      {filter === 'all' ? (
+        // Short and at the top, because the keyboard is usually open.
+        <View aria-live="polite" style={styles.noMatch}>
+          <View style={styles.titleRow}>
+            <IconBadge icon="search" palette={palettes.blue} />
+            <CaptionedLabel label={listStrings.noMatch} size="subtitle" isHeading />
+          </View>
+          <AppText color={colors.textMuted} isCentred>
+            {notice ?? listStrings.noMatchAdvice}
+          </AppText>
+          {button}
+        </View>
+      ) : (
+        <EmptyState {...FILTER_APPEARANCES[filter]} {...listStrings.emptyFilters[filter]}>
+          {button}
+        </EmptyState>
+      )}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   scrollView: { flex: 1 },
-  // The height limit keeps the message near the top, above an open keyboard.
-  content: { flexGrow: 1, maxHeight: 380 },
-  button: { paddingHorizontal: spacing.xxl },
+  content: { flexGrow: 1 },
+  noMatch: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xxxl,
+    paddingHorizontal: spacing.lg,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  button: { marginTop: spacing.xs, paddingHorizontal: spacing.xxl },
 });

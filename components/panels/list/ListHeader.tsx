@@ -33,6 +33,8 @@ export function ListHeader({ layout, criteria }: ListHeaderProps): ReactElement 
   const isCompact = isPhone || isShort;
   const hasSearchField = !isPhone || isEditing || criteria.query !== '';
   const hasSortControl = !isPhone || !hasSearchField;
+  // A small phone has no room for both the cards and a row of results above the keyboard.
+  const hasTopCards = variant !== 'side' && (hasSortControl || !isShort);
   const gap = isCompact ? spacing.sm : spacing.md;
   const filterChips = <FilterChips criteria={criteria} isStretched={isPhone} />;
 
@@ -44,7 +46,7 @@ export function ListHeader({ layout, criteria }: ListHeaderProps): ReactElement 
         { width: headerWidth, marginLeft: screenPadding, gap },
       ]}
     >
-      {variant !== 'side' && <SummaryCards variant={variant} gap={gap} />}
+      {hasTopCards && <SummaryCards variant={variant} gap={gap} />}
       <View style={[styles.controls, { gap }]}>
         {hasSortControl && (
           <SegmentedControl

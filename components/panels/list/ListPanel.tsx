@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useLayoutMode } from '../../../hooks/useLayoutMode';
@@ -16,9 +16,10 @@ import { useListCriteria } from './useListCriteria';
 
 export function ListPanel(): ReactElement {
   const { width, height, screenPadding } = useLayoutMode();
+  const { fontScale } = useWindowDimensions();
   const layout = useMemo(
-    () => getListLayout({ width, height, screenPadding }),
-    [width, height, screenPadding],
+    () => getListLayout({ width, height, screenPadding, fontScale }),
+    [width, height, screenPadding, fontScale],
   );
   const sortMode = useAppStore((state) => state.settings.sortMode);
   const isComplete = useAppStore((state) => countFlowers(state.progress) === ALL_KANJI.length);

@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useRef } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { listStrings } from '../../../constants/strings/list';
 import {
@@ -59,7 +59,8 @@ export function SearchField({
         autoFocus={isEditing}
         autoCapitalize="none"
         autoComplete="off"
-        autoCorrect={false}
+        // On Android, `false` also asks the keyboard to hide its conversion candidates.
+        autoCorrect={Platform.select({ ios: false })}
         enterKeyHint="search"
         disableFullscreenUI
         maxLength={MAX_QUERY_LENGTH}

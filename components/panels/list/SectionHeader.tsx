@@ -7,7 +7,7 @@ import { AppText } from '../../ui/AppText';
 import type { HeaderItem } from './gridItems';
 
 /** In points. Holds the title at the largest font scale. */
-export const SECTION_HEADER_HEIGHT = 42;
+export const SECTION_HEADER_HEIGHT = 44;
 
 interface SectionHeaderProps {
   header: HeaderItem;
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   header: {
     height: SECTION_HEADER_HEIGHT,
     justifyContent: 'center',
-    paddingTop: spacing.sm,
+    paddingTop: 6,
     backgroundColor: colors.background,
   },
   textRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { listStrings } from '../../../constants/strings/list';
@@ -50,11 +50,13 @@ export function SectionIndex({ headers, activeIndex, onSelect }: SectionIndexPro
               playHaptic('select');
               onSelect(sectionIndex);
             }}
-            style={[styles.entry, isActive && styles.activeEntry]}
+            style={styles.entry}
           >
-            <AppText font="bold" color={isActive ? palettes.brand.accent : colors.textMuted}>
-              {key}
-            </AppText>
+            <View style={[styles.circle, isActive && styles.activeCircle]}>
+              <AppText font="bold" color={isActive ? colors.textOnAccent : colors.textMuted}>
+                {key}
+              </AppText>
+            </View>
           </PressableSurface>
         );
       })}
@@ -64,12 +66,7 @@ export function SectionIndex({ headers, activeIndex, onSelect }: SectionIndexPro
 
 const styles = StyleSheet.create({
   index: { alignSelf: 'center', marginVertical: spacing.sm },
-  entry: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-  },
-  activeEntry: { backgroundColor: palettes.brand.tint },
+  entry: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, padding: 5 },
+  circle: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
+  activeCircle: { backgroundColor: palettes.brand.accent },
 });

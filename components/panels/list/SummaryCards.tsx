@@ -29,9 +29,9 @@ export function SummaryCards({ variant, gap }: SummaryCardsProps): ReactElement 
   const isStretched = variant === 'side';
 
   return (
-    <View style={[isStretched ? styles.column : styles.row, { gap }]}>
+    <View style={[isStretched ? styles.fill : styles.row, { gap }]}>
       <FlowerCounter flowerCount={flowerCount} isCompact={size === 'small'} />
-      <View style={[styles.row, { gap }]}>
+      <View style={[styles.row, isStretched && styles.fill, { gap }]}>
         <ContinueCard size={size} isStretched={isStretched} />
         {flowerCount > 0 && (
           <ActionCard
@@ -68,6 +68,7 @@ function ContinueCard(props: { size: ActionCardSize; isStretched: boolean }): Re
       label={hasStarted ? continueLabel : listStrings.start}
       description={listStrings.stepDescriptions[findFirstUnpassedStep(progress[kanji.id]) ?? 1]}
       palette={palettes.brand}
+      isPrimary
       onPress={() => openPractice(kanji.id)}
       {...props}
     />
@@ -76,5 +77,5 @@ function ContinueCard(props: { size: ActionCardSize; isStretched: boolean }): Re
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  column: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -1,16 +1,25 @@
-import { MIN_TARGET_SIZE, spacing } from '../../../constants/theme';
+import { MAX_FONT_SCALE, MIN_TARGET_SIZE, spacing } from '../../../constants/theme';
 import type { LayoutMode } from '../../../hooks/useLayoutMode';
 
 /** Below this height the cards and controls move beside the tiles. */
 const MIN_STACKED_HEIGHT = 480;
-const SIDE_HEADER_WIDTH = 284;
-const MIN_TILE_SIZES = { phone: 66, tablet: 100 };
+const SIDE_HEADER_WIDTH = 296;
+const MIN_SIDE_GRID_WIDTH = 260;
+/** The narrowest screens that hold each header variant, at font scale 1. */
+const MIN_WIDE_WIDTH = 940;
+const MIN_MEDIUM_WIDTH = 740;
+const MIN_TABLET_GRID_WIDTH = 600;
+
+const PHONE_GRID = { targetTileSize: 78, tileGap: spacing.sm, indexMargin: spacing.sm };
+const TABLET_GRID = { targetTileSize: 106, tileGap: spacing.md, indexMargin: spacing.xl };
 
 /** All lengths are in points. */
 export interface GridLayout {
   columnCount: number;
   tileSize: number;
   tileGap: number;
+  /** Width of a full row of tiles. */
+  rowWidth: number;
   paddingLeft: number;
   /** Width of the index and its margins, right of the tiles. */
   indexWidth: number;
@@ -23,35 +32,31 @@ export interface ListLayout {
   grid: GridLayout;
 }
 
-type ScreenSize = Pick<LayoutMode, 'width' | 'height' | 'screenPadding'>;
-
-function getVariant({ width, height }: ScreenSize): ListLayout['variant'] {
-  if (height < MIN_STACKED_HEIGHT && width >= 2 * SIDE_HEADER_WIDTH) return 'side';
-  if (width >= 940) return 'wide';
-  return width >= 700 ? 'medium' : 'narrow';
+interface ScreenMetrics extends Pick<LayoutMode, 'width' | 'height' | 'screenPadding'> {
+  fontScale: number;
 }
 
-export function getListLayout(screenSize: ScreenSize): ListLayout {
-  const { width, screenPadding } = screenSize;
-  const variant = getVariant(screenSize);
-  const isPhone = variant === 'side' || variant === 'narrow';
-  const tileGap = isPhone ? spacing.sm : spacing.md;
-  const indexWidth = MIN_TARGET_SIZE + (isPhone ? spacing.sm : spacing.xl);
-  const sideWidth = variant === 'side' ? screenPadding + SIDE_HEADER_WIDTH : 0;
-  const tilesWidth = width - sideWidth - screenPadding - indexWidth;
-  const minTileSize = isPhone ? MIN_TILE_SIZES.phone : MIN_TILE_SIZES.tablet;
-  const columnCount = Math.max(1, Math.floor((tilesWidth + tileGap) / (minTileSize + tileGap)));
-  const tileSize = (tilesWidth + tileGap) / columnCount - tileGap;
-  const headerWidths = {
-    wide: tilesWidth,
-    medium: tilesWidth,
-    narrow: width - 2 * screenPadding,
-    side: SIDE_HEADER_WIDTH,
-  };
+function getGridLayout(width: number, paddingLeft: number, isTablet: boolean): GridLayout {
+  const { targetTileSize, tileGap, indexMargin } = isTablet ? TABLET_GRID : PHONE_GRID;
+  const indexWidth = MIN_TARGET_SIZE + indexMargin;
+  const rowWidth = width - paddingLeft - indexWidth;
+  const columnCount = Math.max(1, Math.round((rowWidth + tileGap) / (targetTileSize + tileGap)));
+  const tileSize = (rowWidth + tileGap) / columnCount - tileGap;
+  return { columnCount, tileSize, tileGap, rowWidth, paddingLeft, indexWidth };
+}
 
-  return {
-    variant,
-    headerWidth: headerWidths[variant],
-    grid: { columnCount, tileSize, tileGap, paddingLeft: screenPadding, indexWidth },
-  };
+export function getListLayout(metrics: ScreenMetrics): ListLayout {
+  const { width, height, screenPadding, fontScale } = metrics;
+  if (height < MIN_STACKED_HEIGHT && width >= SIDE_HEADER_WIDTH + MIN_SIDE_GRID_WIDTH) {
+    const grid = getGridLayout(width - screenPadding - SIDE_HEADER_WIDTH, screenPadding, false);
+    return { variant: 'side', headerWidth: SIDE_HEADER_WIDTH, grid };
+  }
+
+  const grid = getGridLayout(width, screenPadding, width >= MIN_TABLET_GRID_WIDTH);
+  const scaledWidth = width / Math.max(1, Math.min(fontScale, MAX_FONT_SCALE));
+  if (scaledWidth < MIN_MEDIUM_WIDTH) {
+    return { variant: 'narrow', headerWidth: width - 2 * screenPadding, grid };
+  }
+  const variant = scaledWidth < MIN_WIDE_WIDTH ? 'medium' : 'wide';
+  return { variant, headerWidth: grid.rowWidth, grid };
 }

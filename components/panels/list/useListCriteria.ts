@@ -24,6 +24,7 @@ export function useListCriteria(): ListCriteria {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<KanjiFilter>('all');
   const sortMode = useAppStore((state) => state.settings.sortMode);
+  const clearNewFlower = useAppStore((state) => state.clearNewFlower);
   const matches = useMemo(() => sortKanji(searchKanji(query), sortMode), [query, sortMode]);
   const visibleKanji = useAppStore(
     useShallow((state) => filterKanji(matches, filter, state.progress)),
@@ -39,10 +40,16 @@ export function useListCriteria(): ListCriteria {
     else setFilter('all');
   }
 
-  function changeQuery(newQuery: string): void {
-    setQuery(newQuery);
-    setFilter('all');
+  function changeFilter(newFilter: KanjiFilter): void {
+    // The child's choice skips the flower's animation, which would otherwise undo that choice.
+    clearNewFlower();
+    setFilter(newFilter);
   }
 
-  return { query, filter, matches, visibleKanji, changeQuery, changeFilter: setFilter };
+  function changeQuery(newQuery: string): void {
+    setQuery(newQuery);
+    changeFilter('all');
+  }
+
+  return { query, filter, matches, visibleKanji, changeQuery, changeFilter };
 }

@@ -34,7 +34,7 @@ export function SettingLabel({
       <View style={styles.text}>
         <CaptionedLabel
           label={label}
-          layout={isNarrow ? 'stacked' : 'inline'}
+          layout={isNarrow && description === undefined ? 'stacked' : 'inline'}
           color={isDestructive ? palette.accent : undefined}
         />
         {description !== undefined && (
