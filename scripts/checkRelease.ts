@@ -34,4 +34,4 @@ async function checkRelease(): Promise<void> {
   }
 }
 
-checkRelease();
+void checkRelease();

@@ -100,7 +100,7 @@ function getTabletRules({ android, ios }: NativeConfig): Rule[] {
     [ios.infoPlist.UIRequiresFullScreen !== true, 'ios: UIRequiresFullScreen disables Split View'],
     [
       Array.isArray(iPadOrientations) && iPadOrientations.length === ORIENTATION_COUNT,
-      `ios: iPad must support all ${ORIENTATION_COUNT} orientations`,
+      `ios: UISupportedInterfaceOrientations~ipad must list all ${ORIENTATION_COUNT} orientations`,
     ],
   ];
 }
