@@ -11,8 +11,6 @@ export interface FrequentMistake {
   /** 1-based index of the model stroke. Absent when no error names a model stroke. */
   strokeIndex?: number;
   kind: ErrorKind;
-  /** Checks in which the stroke failed; without a stroke, checks that had an error of `kind`. */
-  checkCount: number;
 }
 
 /** Returns a total for every kind, largest first. */
@@ -78,12 +76,9 @@ export function findFrequentMistake(errorLists: readonly StrokeError[][]): Frequ
   if (modelErrors.length > 0) {
     const strokeIndex = findMode(modelErrors.map((error) => error.strokeIndex));
     const strokeErrors = modelErrors.filter((error) => error.strokeIndex === strokeIndex);
-    const kind = findMode(strokeErrors.map((error) => error.kind));
-    return { strokeIndex, kind, checkCount: strokeErrors.length };
+    return { strokeIndex, kind: findMode(strokeErrors.map((error) => error.kind)) };
   }
 
-  const kinds = errorLists.flatMap((errors) => [...new Set(errors.map((error) => error.kind))]);
-  if (kinds.length === 0) return null;
-  const kind = findMode(kinds);
-  return { kind, checkCount: kinds.filter((candidate) => candidate === kind).length };
+  const kinds = errorLists.flat().map((error) => error.kind);
+  return kinds.length > 0 ? { kind: findMode(kinds) } : null;
 }

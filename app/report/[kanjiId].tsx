@@ -1,0 +1,1 @@
+export { KanjiReportPanel as default } from '../../components/panels/report/KanjiReportPanel';

@@ -1,0 +1,1 @@
+export { ReportPanel as default } from '../../components/panels/report/ReportPanel';

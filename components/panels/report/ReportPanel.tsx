@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { reportStrings } from '../../../constants/strings/report';
+import { shellStrings } from '../../../constants/strings/shell';
+import { palettes } from '../../../constants/theme';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { listProgressRecords } from '../../../lib/progress/progressRules';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { StackScreen } from '../../ui/StackScreen';
+import { ReportOverview } from './ReportOverview';
+
+export function ReportPanel(): ReactElement {
+  const hasRecords = useAppStore((state) => listProgressRecords(state.progress).length > 0);
+  return (
+    <StackScreen title={reportStrings.title}>
+      {hasRecords ? (
+        <ReportOverview />
+      ) : (
+        <EmptyState
+          icon="stats-chart"
+          title={reportStrings.emptyTitle}
+          message={reportStrings.emptyMessage}
+          palette={palettes.blue}
+        >
+          <Button
+            label={shellStrings.backToList}
+            icon="grid"
+            size="large"
+            palette={palettes.blue}
+            onPress={() => router.dismissTo('/')}
+          />
+        </EmptyState>
+      )}
+    </StackScreen>
+  );
+}

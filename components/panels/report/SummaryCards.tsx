@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { practiceStrings } from '../../../constants/strings/practice';
+import { reportStrings } from '../../../constants/strings/report';
+import { colors, palettes, practicePalettes, spacing } from '../../../constants/theme';
+import { ALL_KANJI } from '../../../lib/kanji/kanjiData';
+import {
+  countFlowers,
+  isStepPassed,
+  listProgressRecords,
+} from '../../../lib/progress/progressRules';
+import type { Label } from '../../../types/label';
+import { STEPS } from '../../../types/practice';
+import type { ProgressByKanjiId } from '../../../types/progress';
+import { FlowerMark } from '../../domain/FlowerMark';
+import { AppText } from '../../ui/AppText';
+import { CaptionedLabel, formatLabel } from '../../ui/CaptionedLabel';
+import { Card } from '../../ui/Card';
+import { ChartRow } from './ChartRow';
+
+interface SummaryCardsProps {
+  progress: ProgressByKanjiId;
+}
+
+interface TotalProps {
+  label: Label;
+  value: number;
+  suffix: string;
+  color?: string;
+}
+
+function Total({ label, value, suffix, color }: TotalProps): ReactElement {
+  return (
+    <View accessible aria-label={`${formatLabel(label)} ${value} ${suffix}`} style={styles.total}>
+      <CaptionedLabel label={label} size="small" />
+      <AppText color={colors.textMuted}>
+        <AppText size="heading" font="bold" color={color}>
+          {value}
+        </AppText>
+        {` ${suffix}`}
+      </AppText>
+    </View>
+  );
+}
+
+/** Flowers, checks, and the count of kanji that passed each step. */
+export function SummaryCards({ progress }: SummaryCardsProps): ReactElement {
+  const records = listProgressRecords(progress);
+  return (
+    <View style={styles.column}>
+      <Card style={styles.totals}>
+        <FlowerMark size={64} fillColor={palettes.brand.tint} />
+        <Total
+          label={reportStrings.flowers}
+          value={countFlowers(progress)}
+          suffix={`/ ${ALL_KANJI.length}`}
+          color={palettes.brand.accent}
+        />
+        <Total
+          label={reportStrings.checks}
+          value={records.reduce((sum, record) => sum + record.attempts, 0)}
+          suffix={reportStrings.checkUnit}
+        />
+      </Card>
+      <Card style={styles.steps}>
+        <CaptionedLabel label={reportStrings.stepsPassed} layout="inline" isHeading />
+        {STEPS.map((step) => {
+          const passedCount = records.filter((record) => isStepPassed(record, step)).length;
+          return (
+            <ChartRow
+              key={step}
+              label={practiceStrings.views[step]}
+              labelWidth={76}
+              fraction={passedCount / ALL_KANJI.length}
+              valueText={reportStrings.formatKanjiCount(passedCount)}
+              palette={practicePalettes[step]}
+            />
+          );
+        })}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, gap: spacing.md },
+  totals: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  total: { flexGrow: 1, flexShrink: 1 },
+  steps: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.md },
+});
