@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { KeyValueStorage, Services } from '../types/services';
+import type { HapticEvent, KeyValueStorage, Services } from '../types/services';
 import { createDemoStorage } from './demo/createDemoStorage';
 import { DEMO_PLANNERS } from './demo/demoPlans';
 import { createMemoryStorage } from './storage/memoryStorage';
@@ -11,9 +11,18 @@ const FAILING_METHODS = {
   'write-failure': ['setItem', 'multiRemove'],
 } as const;
 
+/** The `playHaptic` for each value of `?haptics=`. A throw on a flower reaches the error boundary. */
+const HAPTIC_STAND_INS = {
+  none: (): void => {},
+  failure: (event: HapticEvent): void => {
+    if (event === 'flower') throw new Error('Injected fault in playHaptic(flower)');
+  },
+};
+
 /** `?demo=` and `?storage=` can be combined. Either one replaces AsyncStorage until a reload. */
 export function createPreviewServices(query: URLSearchParams): Services {
-  return { storage: createStorage(query), playHaptic: () => {} };
+  const hapticsName = readOption(query, 'haptics', HAPTIC_STAND_INS) ?? 'none';
+  return { storage: createStorage(query), playHaptic: HAPTIC_STAND_INS[hapticsName] };
 }
 
 function createStorage(query: URLSearchParams): KeyValueStorage {
