@@ -1,10 +1,11 @@
 import type { Kanji } from '../../types/kanji';
+import { type PackedKanji, unpackKanji } from './packedKanji';
 
-/**
- * All grade-6 records, in the order of the official list. `require` keeps the type checker from
- * inferring a literal type for the 2 MB file; `npm run build:data` guarantees its shape.
- */
-export const ALL_KANJI: readonly Kanji[] = require('../../assets/data/kanji.json');
+/** `require` keeps the type checker from inferring a literal type for the large file. */
+const PACKED_KANJI: PackedKanji[] = require('../../assets/data/kanji.packed.json');
+
+/** All grade-6 records, in the order of the official list. */
+export const ALL_KANJI: readonly Kanji[] = PACKED_KANJI.map(unpackKanji);
 
 const KANJI_BY_ID = new Map(ALL_KANJI.map((kanji) => [kanji.id, kanji]));
 

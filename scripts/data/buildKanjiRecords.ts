@@ -12,6 +12,6 @@ export function buildKanjiRecords(): Kanji[] {
 }
 
 /** One record per line, so that a diff shows which kanji changed. */
-export function serializeKanjiRecords(records: Kanji[]): string {
+export function serializeKanjiRecords(records: object[]): string {
   return `[\n${records.map((record) => JSON.stringify(record)).join(',\n')}\n]\n`;
 }
