@@ -48,6 +48,7 @@ export function Button({
       {icon && <Icon name={icon} size={isCompact ? 18 : 22} color={color} />}
       <CaptionedLabel
         label={label}
+        isFitted
         size={TEXT_SIZES[size]}
         color={color}
         layout={isCompact || !icon ? 'centred' : 'stacked'}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
 import type { Label } from '../../types/label';
 import { AppText, type TextSize } from './AppText';
+import { FittedText } from './FittedText';
 
 interface CaptionedLabelProps {
   label: Label;
@@ -13,6 +14,8 @@ interface CaptionedLabelProps {
   /** Applies to both lines. By default the caption is muted. */
   color?: string;
   isHeading?: boolean;
+  /** Shrinks each line instead of wrapping it, for a control of fixed size. */
+  isFitted?: boolean;
 }
 
 /** The accessible name of a control that shows `label`. */
@@ -27,11 +30,13 @@ export function CaptionedLabel({
   size = 'label',
   color,
   isHeading = false,
+  isFitted = false,
 }: CaptionedLabelProps): ReactElement {
   const isCentred = layout === 'centred';
+  const Line = isFitted ? FittedText : AppText;
   return (
     <View style={[styles.container, layout === 'inline' && styles.inline]}>
-      <AppText
+      <Line
         size={size}
         font="bold"
         color={color}
@@ -39,14 +44,14 @@ export function CaptionedLabel({
         role={isHeading ? 'heading' : undefined}
       >
         {label.text}
-      </AppText>
-      <AppText
+      </Line>
+      <Line
         size={layout === 'inline' || isHeading ? 'small' : 'caption'}
         color={color ?? colors.textMuted}
         isCentred={isCentred}
       >
         {label.caption}
-      </AppText>
+      </Line>
     </View>
   );
 }

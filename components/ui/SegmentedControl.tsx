@@ -74,6 +74,7 @@ export function SegmentedControl<Value extends string | number>({
           {badge}
           <CaptionedLabel
             label={label}
+            isFitted
             layout="centred"
             size={isCompact ? 'small' : 'label'}
             color={value === selectedValue ? accent : colors.textMuted}
