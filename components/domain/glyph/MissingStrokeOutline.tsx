@@ -1,5 +1,5 @@
-import { DashPathEffect, Path, Skia } from '@shopify/react-native-skia';
-import { useMemo, type ReactElement } from 'react';
+import { DashPathEffect, Path } from '@shopify/react-native-skia';
+import type { ReactElement } from 'react';
 
 import { palettes } from '../../../constants/theme';
 import type { AffineTransform } from '../../../types/geometry';
@@ -17,24 +17,20 @@ export function MissingStrokeOutline({
   stroke,
   transform,
 }: MissingStrokeOutlineProps): ReactElement {
-  // The raw outline loops inside each corner, which a fill hides and a dashed line would show.
-  const outline = useMemo(
-    () => Skia.Path.Simplify(getModelPath(stroke)) ?? getModelPath(stroke),
-    [stroke],
-  );
+  const outline = getModelPath(stroke);
+  // The fill goes on top: it hides the inner half of the line, and the loops inside each corner.
   return (
     <TransformGroup transform={transform}>
-      <Path path={outline} color={palettes.fail.accent} opacity={0.1} />
       <Path
         path={outline}
         style="stroke"
-        strokeWidth={0.5}
-        strokeCap="round"
+        strokeWidth={1}
         strokeJoin="round"
         color={palettes.fail.accent}
       >
-        <DashPathEffect intervals={[1.3, 1.3]} />
+        <DashPathEffect intervals={[1.6, 1.1]} />
       </Path>
+      <Path path={outline} color={palettes.fail.tint} />
     </TransformGroup>
   );
 }
