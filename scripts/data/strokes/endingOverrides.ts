@@ -1,23 +1,25 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { ContentError, readContentFile } from '../contentFile';
 
 const FILE_NAME = 'ending-overrides.yaml';
 
-const overrideSchema = z.strictObject({
-  ending: z.enum(['stop', 'hook', 'sweep']),
+const kanjiIdSchema = v.pipe(v.string(), v.regex(/^\p{Script=Han}$/u, 'must be one kanji'));
+const strokeIndexSchema = v.pipe(v.string(), v.regex(/^[1-9]\d*$/, 'must be a 1-based index'));
+const overrideSchema = v.strictObject({
+  ending: v.picklist(['stop', 'hook', 'sweep']),
   /** Whether the grader checks the ending. By default the rules decide. */
-  isChecked: z.optional(z.boolean()),
+  isChecked: v.optional(v.boolean()),
   /** Removes the hook that KanjiVG draws, so that the ending shown is the ending checked. */
-  trimHook: z.optional(z.boolean()),
-  reason: z.string().min(1),
+  trimHook: v.optional(v.boolean()),
+  reason: v.pipe(v.string(), v.nonEmpty()),
 });
 
-type EndingOverride = z.infer<typeof overrideSchema>;
+type EndingOverride = v.InferOutput<typeof overrideSchema>;
 
 const OVERRIDES = readContentFile(
   FILE_NAME,
-  z.record(z.string().length(1), z.record(z.string().regex(/^[1-9]\d*$/), overrideSchema)),
+  v.record(kanjiIdSchema, v.record(strokeIndexSchema, overrideSchema)),
 );
 
 /** Returns the override of each stroke, in stroke order. */
