@@ -1,26 +1,20 @@
-import { Canvas, Group, RoundedRect } from '@shopify/react-native-skia';
-import { memo, type ReactElement } from 'react';
+import { Canvas, Group } from '@shopify/react-native-skia';
+import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GRID_SIZE } from '../../../constants/grid';
 import { knowledgeStrings } from '../../../constants/strings/knowledge';
-import { colors } from '../../../constants/theme';
+import { colors, radii, spacing } from '../../../constants/theme';
 import {
   getStripLayout,
   STRIP_LABEL_HEIGHT,
   type StripConstraints,
+  type StripLayout,
 } from '../../../lib/ink/stripLayout';
 import type { Stroke } from '../../../types/stroke';
 import { AppText } from '../../ui/AppText';
 import { PressableSurface } from '../../ui/PressableSurface';
 import { ModelGlyph } from './ModelGlyph';
-
-interface StripCellProps {
-  strokes: readonly Stroke[];
-  strokeIndex: number;
-  accentColor: string;
-  isCurrent: boolean;
-}
 
 interface StrokeStripProps extends Omit<StripConstraints, 'strokeCount'> {
   strokes: readonly Stroke[];
@@ -32,33 +26,38 @@ interface StrokeStripProps extends Omit<StripConstraints, 'strokeCount'> {
   onSelectStroke?: (strokeIndex: number) => void;
 }
 
-const BORDER_WIDTH = 2;
-const CURRENT_BORDER_WIDTH = 4;
-const FRAME = { x: 2, y: 2, width: GRID_SIZE - 4, height: GRID_SIZE - 4, r: 18 };
-const CENTRE = { x: GRID_SIZE / 2, y: GRID_SIZE / 2 };
-const GLYPH_TRANSFORM = [{ scale: 0.9 }];
+interface StripCanvasProps extends Pick<StrokeStripProps, 'strokes' | 'accentColor' | 'width'> {
+  layout: StripLayout;
+}
 
-const StripCell = memo(function StripCell({
+const CELL_PADDING = spacing.xxs;
+
+/** Memoized, so that a change of the current stroke does not redraw up to 190 outlines. */
+const StripCanvas = memo(function StripCanvas({
   strokes,
-  strokeIndex,
   accentColor,
-  isCurrent,
-}: StripCellProps): ReactElement {
+  width,
+  layout,
+}: StripCanvasProps): ReactElement {
+  const scale = (layout.cellSize - 2 * CELL_PADDING) / GRID_SIZE;
   return (
-    <>
-      <RoundedRect
-        {...FRAME}
-        style="stroke"
-        strokeWidth={isCurrent ? CURRENT_BORDER_WIDTH : BORDER_WIDTH}
-        color={isCurrent ? accentColor : colors.border}
-      />
-      <Group origin={CENTRE} transform={GLYPH_TRANSFORM}>
-        <ModelGlyph
-          strokes={strokes.slice(0, strokeIndex)}
-          getColor={({ index }) => (index === strokeIndex ? accentColor : colors.text)}
-        />
-      </Group>
-    </>
+    <Canvas style={{ width, height: layout.height }}>
+      {layout.cellOrigins.map(({ x, y }, cellIndex) => (
+        <Group
+          key={cellIndex}
+          transform={[
+            { translateX: x + CELL_PADDING },
+            { translateY: y + CELL_PADDING },
+            { scale },
+          ]}
+        >
+          <ModelGlyph
+            strokes={strokes.slice(0, cellIndex + 1)}
+            getColor={({ index }) => (index === cellIndex + 1 ? accentColor : colors.text)}
+          />
+        </Group>
+      ))}
+    </Canvas>
   );
 });
 
@@ -68,59 +67,55 @@ export function StrokeStrip({
   accentColor,
   currentStrokeIndex,
   onSelectStroke,
-  ...constraints
+  width,
+  maxCellSize,
+  maxRowCount,
 }: StrokeStripProps): ReactElement {
-  const { cellSize, cellOrigins, height } = getStripLayout({
-    ...constraints,
-    strokeCount: strokes.length,
-  });
-  const size = { width: constraints.width, height };
+  const layout = useMemo(
+    () => getStripLayout({ strokeCount: strokes.length, width, maxCellSize, maxRowCount }),
+    [strokes.length, width, maxCellSize, maxRowCount],
+  );
   return (
-    <View style={size} aria-hidden={!onSelectStroke}>
-      <Canvas style={size}>
-        {cellOrigins.map(({ x, y }, index) => (
-          <Group
-            key={index}
-            transform={[{ translateX: x }, { translateY: y }, { scale: cellSize / GRID_SIZE }]}
-          >
-            <StripCell
-              strokes={strokes}
-              strokeIndex={index + 1}
-              accentColor={accentColor}
-              isCurrent={index + 1 === currentStrokeIndex}
-            />
-          </Group>
-        ))}
-      </Canvas>
-      {cellOrigins.map(({ x, y }, index) => {
-        const strokeIndex = index + 1;
+    <View aria-hidden={!onSelectStroke}>
+      <StripCanvas strokes={strokes} accentColor={accentColor} width={width} layout={layout} />
+      {layout.cellOrigins.map(({ x, y }, cellIndex) => {
+        const strokeIndex = cellIndex + 1;
         const isCurrent = strokeIndex === currentStrokeIndex;
-        const style = [
-          styles.cell,
-          { left: x, top: y, width: cellSize, height: cellSize + STRIP_LABEL_HEIGHT },
-        ];
-        const label = (
-          <AppText
-            size="small"
-            font={isCurrent ? 'bold' : 'medium'}
-            color={isCurrent ? accentColor : colors.textMuted}
-            allowFontScaling={false}
-          >
-            {strokeIndex}
-          </AppText>
+        const rect = {
+          left: x,
+          top: y,
+          width: layout.cellSize,
+          height: layout.cellSize + STRIP_LABEL_HEIGHT,
+        };
+        const content = (
+          <>
+            <View
+              style={[styles.frame, isCurrent && { borderWidth: 2, borderColor: accentColor }]}
+            />
+            <AppText
+              size="small"
+              font={isCurrent ? 'bold' : 'medium'}
+              color={isCurrent ? accentColor : colors.textMuted}
+              isCentred
+              allowFontScaling={false}
+              style={styles.label}
+            >
+              {strokeIndex}
+            </AppText>
+          </>
         );
         return onSelectStroke ? (
           <PressableSurface
             key={strokeIndex}
             accessibilityLabel={knowledgeStrings.formatStrokeOrdinal(strokeIndex)}
             onPress={() => onSelectStroke(strokeIndex)}
-            style={style}
+            style={[styles.cell, rect]}
           >
-            {label}
+            {content}
           </PressableSurface>
         ) : (
-          <View key={strokeIndex} style={style}>
-            {label}
+          <View key={strokeIndex} style={[styles.cell, rect]}>
+            {content}
           </View>
         );
       })}
@@ -129,5 +124,7 @@ export function StrokeStrip({
 }
 
 const styles = StyleSheet.create({
-  cell: { position: 'absolute', alignItems: 'center', justifyContent: 'flex-end' },
+  cell: { position: 'absolute' },
+  frame: { flex: 1, borderWidth: 1, borderColor: colors.border, borderRadius: radii.sm },
+  label: { lineHeight: STRIP_LABEL_HEIGHT },
 });

@@ -44,7 +44,7 @@ function KanjiKnowledge({ kanji, layout: frame }: KnowledgeViewProps): ReactElem
   return (
     <>
       {arrangement === 'fixedPlayer' && (
-        <ScrollSlot rect={body} gap={gap}>
+        <ScrollSlot rect={body} layout={frame}>
           {fullPlayer}
           {hint}
         </ScrollSlot>
@@ -54,7 +54,11 @@ function KanjiKnowledge({ kanji, layout: frame }: KnowledgeViewProps): ReactElem
           <PlayerSquare kanji={kanji} player={player} size={layout.squareSize} />
         </Slot>
       )}
-      <ScrollSlot ref={scrollView} rect={arrangement === 'fixedPlayer' ? square : body} gap={gap}>
+      <ScrollSlot
+        ref={scrollView}
+        rect={arrangement === 'fixedPlayer' ? square : body}
+        layout={frame}
+      >
         {arrangement === 'column' && fullPlayer}
         {arrangement === 'fixedSquare' && <PlayerButtons player={player} rowWidth={body.width} />}
         {arrangement === 'wideColumn' ? (
@@ -88,5 +92,5 @@ export function KnowledgeView(props: KnowledgeViewProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   fill: { flex: 1 },
-  facts: { flexGrow: 1, paddingVertical: spacing.lg },
+  facts: { flexGrow: 1, paddingVertical: spacing.md + spacing.xxs },
 });

@@ -80,7 +80,13 @@ export const OriginDiagram = memo(function OriginDiagram({
 });
 
 const styles = StyleSheet.create({
-  origin: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm },
+  origin: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.lg,
+    rowGap: spacing.sm,
+  },
   components: { flexDirection: 'row', gap: spacing.xxs },
   tile: { alignItems: 'center' },
   plus: { height: TILE_SIZE, justifyContent: 'center' },

@@ -48,5 +48,5 @@ export function PlayerButtons({ player, rowWidth }: PlayerButtonsProps): ReactEl
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm, minHeight: BUTTON_ROW_HEIGHT },
   column: { flex: 1, gap: spacing.sm },
-  button: { flex: 1 },
+  button: { flex: 1, paddingVertical: spacing.xs },
 });

@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Rect } from '../../../lib/layout/rect';
-import { Slot } from '../../domain/writing/Slot';
+import type { WritingLayout } from '../../../lib/layout/writingLayout';
 
 interface ScrollSlotProps {
   rect: Rect;
-  /** Space between the children, in points. */
-  gap: number;
+  layout: WritingLayout;
   ref?: Ref<ScrollView>;
   children: ReactNode;
 }
@@ -15,19 +14,23 @@ interface ScrollSlotProps {
 /** A scroll view clips, so it is this many points larger than its cards, for their shadows. */
 const SHADOW_MARGIN = 3;
 
-/** A region of the Practice frame that holds a scrolling column of cards. */
-export function ScrollSlot({ rect, gap, ref, children }: ScrollSlotProps): ReactElement {
-  const outerRect = {
+/** A column of cards that fills `rect`, and scrolls to the bottom edge of the frame. */
+export function ScrollSlot({ rect, layout, ref, children }: ScrollSlotProps): ReactElement {
+  const position = {
     left: rect.left - SHADOW_MARGIN,
     top: rect.top - SHADOW_MARGIN,
     width: rect.width + 2 * SHADOW_MARGIN,
-    height: rect.height + 2 * SHADOW_MARGIN,
   };
+  // The frame's bottom margin equals its top margin.
+  const column = { minHeight: rect.height, gap: layout.gap, marginBottom: layout.switcher.top };
   return (
-    <Slot rect={outerRect}>
-      <ScrollView ref={ref} contentContainerStyle={{ flexGrow: 1, gap, padding: SHADOW_MARGIN }}>
-        {children}
-      </ScrollView>
-    </Slot>
+    <ScrollView ref={ref} style={[styles.scrollView, position]} alwaysBounceVertical={false}>
+      <View style={[styles.column, column]}>{children}</View>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  scrollView: { position: 'absolute', bottom: 0 },
+  column: { marginTop: SHADOW_MARGIN, marginHorizontal: SHADOW_MARGIN },
+});

@@ -32,5 +32,5 @@ export function Section({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingVertical: spacing.lg },
+  card: { gap: spacing.sm, paddingVertical: spacing.md + spacing.xxs },
 });

@@ -19,7 +19,7 @@ const MIN_NUMBER_DISTANCE = 2 * NUMBER_RADIUS + 0.1;
 const STROKE_CLEARANCE = 0.4;
 const ARROW_CLEARANCE = 0.6;
 /** A number in line behind a stroke reads as that stroke's, so its entry extends this far back. */
-const LEAD_IN_LENGTH = 4;
+const LEAD_IN_LENGTH = 3;
 const CORNER_RADIUS = 4.5;
 /** A number should be this much nearer to its own stroke's entry than to any other's. */
 const AMBIGUITY_MARGIN = 2.5;
@@ -30,10 +30,10 @@ const COST_WEIGHTS = {
   perDegreeOffAxis: 0.035,
   perUnitOverOwnStroke: 3,
   /** A number centred on its stroke is tidier than one that half covers it. */
-  centredOnOwnStroke: 7.5,
+  centredOnOwnStroke: 7,
   perUnitAlongOwnStroke: 0.4,
   perUnitOffCentre: 5,
-  perUnitOverOtherStroke: 1.2,
+  perUnitOverOtherStroke: 1,
   perUnitOverArrow: 8,
   perUnitOfAmbiguity: 8,
 };
