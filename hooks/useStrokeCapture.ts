@@ -84,10 +84,12 @@ function createPanGesture(
     });
   };
 
-  // Touch events carry no pressure; the pan's own events do. Android can report more than 1.
+  // Touch events carry no pressure; the pan's own events do.
   const recordPressure = ({ stylusData }: PanGestureHandlerEventPayload): void => {
     'worklet';
-    pressure.set(stylusData ? Math.min(1, Math.max(0, stylusData.pressure)) : undefined);
+    const value = stylusData?.pressure ?? 0;
+    // iOS divides by a maximum force that can be 0, giving NaN. Android can report more than 1.
+    pressure.set(value > 0 ? Math.min(1, value) : undefined);
   };
 
   return Gesture.Pan()

@@ -9,9 +9,9 @@ export const practiceStrings = {
   passedSuffix: '合格 passed',
   previousKanji: '前の漢字 Previous kanji',
   nextKanji: '次の漢字 Next kanji',
-  radical: '部首',
   readingSeparator: '・',
-  formatStrokeCount: (count: number): string => `${count}画`,
+  /** The radical follows, in the handwriting font. */
+  formatFacts: (strokeCount: number): string => `${strokeCount}画　部首 `,
   formatPromptLabel: (phrase: string, blank: string): string =>
     `問題 「${phrase}」の「${blank}」を漢字で書こう`,
   formatSquareLabel: (lineCount: number): string => `書くマス Writing square、線 ${lineCount}本`,
@@ -29,7 +29,7 @@ export const practiceStrings = {
 export const coachingStrings = {
   titles: {
     1: { text: '番号の順になぞろう', caption: 'Trace in the numbered order.' },
-    2: { text: '書き順を思い出してなぞろう', caption: 'Trace without the numbers.' },
+    2: { text: '番号なしでなぞろう', caption: 'Trace without the numbers.' },
     3: { text: 'お手本なしで書こう', caption: 'Write from memory.' },
   },
   endingNames: { stop: 'とめ', hook: 'はね', sweep: 'はらい' },
@@ -42,7 +42,7 @@ export const coachingStrings = {
   hintTitle: '1画もどして 書き直そう',
   finished: { title: 'さいごまで書けたね', message: '「答え合わせ」をおしてみよう' },
   recall: { title: '書き順を思い出そう', message: 'まよったら「書き順」を見てね' },
-  memory: { title: '空いている所の漢字を書こう', message: 'マスいっぱいに 大きく書いてね' },
+  memory: { title: '四角に入る漢字を書こう', message: 'マスいっぱいに 大きく書いてね' },
   playing: { title: '書き順をよく見よう', message: '書き始めると止まるよ' },
   notices: {
     secondTouch: { title: '2か所に ふれたよ', message: '指1本かペンで もう一度書こう' },
@@ -56,13 +56,13 @@ export const verdictStrings = {
   passTitle: 'よく書けました！',
   nearMissTitle: 'おしい！',
   failTitle: 'いっしょに直そう',
-  passSummary: '書き順も形も 合っているよ',
-  flowerEarned: '3つのステップ 全部合格！',
-  tooSmallSummary: 'もう少し大きく書いてみよう',
-  noCorrectStrokeSummary: 'お手本を見て 1画ずつ書こう',
+  passSummary: '書き順も形も ばっちり',
+  flowerEarned: '全部のステップに合格！',
+  tooSmallSummary: 'もっと大きく書こう',
+  noCorrectStrokeSummary: 'お手本をよく見てみよう',
   formatRemainingSteps: (count: number): string => `あと${count}ステップで花まる`,
   formatCorrectCount: (total: number, correct: number): string =>
-    `${total}画のうち ${correct}画は合っているよ`,
+    `${total}画のうち ${correct}画できたよ`,
   formatExtraCount: (count: number): string => `線が ${count}本 多いよ`,
   formatErrorLabel: (index: number, reason: string): string => `${index}画目 ${reason}`,
   passedChecks: {

@@ -1,5 +1,5 @@
-import { spacing } from '../../constants/theme';
-import { getStripLayout, type StripConstraints } from '../ink/stripLayout';
+import { spacing, textSizes } from '../../constants/theme';
+import { getStripLayout, STRIP_LABEL_HEIGHT, type StripConstraints } from '../ink/stripLayout';
 import type { Size } from './rect';
 
 /** A card holds a title, the banner, a note and a reference row. Lengths are in points. */
@@ -13,32 +13,42 @@ export interface CoachingLayout {
   reference: Size;
 }
 
-/** A shorter space holds the banner alone, without a card. */
-export const MIN_COACHING_CARD_HEIGHT = 160;
-
-const MIN_HEIGHT_WITH_TITLE = 380;
+/** The first row whose `minHeight` the card meets applies. */
+const CARD_METRICS = [
+  { minHeight: 380, padding: spacing.xl, gap: spacing.md, hasTitle: true, minBannerHeight: 112 },
+  { minHeight: 170, padding: spacing.md, gap: spacing.sm, hasTitle: false, minBannerHeight: 80 },
+  { minHeight: 120, padding: spacing.sm, gap: spacing.xs, hasTitle: false, minBannerHeight: 54 },
+];
 const TITLE_HEIGHT = 44;
-const NOTE_LINE_HEIGHT = 23;
-/** From this width a note is one line; below it, two. */
-const MIN_ONE_LINE_NOTE_WIDTH = 580;
-const MIN_BANNER_HEIGHTS = { withTitle: 112, withoutTitle: 80 };
+const NOTE_ICON_SPACE = 30;
 /** The banner's picture is square, so a taller banner leaves its text too little width. */
 const MAX_BANNER_ASPECT_RATIO = 0.42;
-const MIN_STRIP_CELL_SIZE = 30;
-const STRIP_ROW_COUNTS = [3, 2, 1];
+const STRIP_CELL_SIZES = { min: 27, preferred: 44, max: 72 };
+const STRIP_ROW_COUNTS = [1, 2, 3];
 
-export function getCoachingLayout({ width, height }: Size, fontScale: number): CoachingLayout {
-  const hasTitle = height >= MIN_HEIGHT_WITH_TITLE;
-  const padding = hasTitle ? spacing.xl : spacing.md;
-  const gap = hasTitle ? spacing.md : spacing.sm;
-  const innerWidth = width - 2 * padding;
-  const noteLineCount = innerWidth >= MIN_ONE_LINE_NOTE_WIDTH * fontScale ? 1 : 2;
-  const noteSpace = noteLineCount * NOTE_LINE_HEIGHT * fontScale + gap;
+/** A character is at most one em wide. Line-breaking rules can move one to the next line. */
+function countNoteLines(noteLength: number, width: number, fontScale: number): number {
+  const lineLength = Math.floor((width - NOTE_ICON_SPACE) / (textSizes.body.fontSize * fontScale));
+  return Math.ceil(noteLength / (lineLength - 1));
+}
+
+/** Returns undefined when `size` has room for the banner alone. */
+export function getCoachingLayout(
+  size: Size,
+  noteLength: number,
+  fontScale: number,
+): CoachingLayout | undefined {
+  const metrics = CARD_METRICS.find(({ minHeight }) => size.height >= minHeight);
+  if (!metrics) return undefined;
+  const { padding, gap, hasTitle, minBannerHeight } = metrics;
+  const width = size.width - 2 * padding;
+  const noteLineCount = countNoteLines(noteLength, width, fontScale);
+  const noteSpace = noteLineCount * textSizes.body.lineHeight * fontScale + gap;
   const titleSpace = hasTitle ? TITLE_HEIGHT * fontScale + gap : 0;
-  const minBannerHeight = MIN_BANNER_HEIGHTS[hasTitle ? 'withTitle' : 'withoutTitle'];
-  const referenceHeight = height - 2 * padding - titleSpace - noteSpace - minBannerHeight - gap;
-  const reference = { width: innerWidth, height: referenceHeight };
-  return { padding, gap, hasTitle, minBannerHeight, reference };
+  const freeHeight = size.height - 2 * padding - titleSpace - noteSpace - minBannerHeight;
+  return freeHeight < 0
+    ? undefined
+    : { ...metrics, reference: { width, height: freeHeight - gap } };
 }
 
 /** The banner takes the height that the reference row leaves. `referenceHeight` is 0 for none. */
@@ -49,14 +59,16 @@ export function getBannerHeight(layout: CoachingLayout, referenceHeight: number)
   return Math.floor(Math.min(maxHeight, minBannerHeight + freeHeight));
 }
 
-/** Returns the strip with the largest cells that fits `size`, unless they would be illegible. */
+/** Returns the strip with the fewest rows whose cells are comfortable, or at least legible. */
 export function fitStrokeStrip(strokeCount: number, size: Size): StripConstraints | undefined {
-  return STRIP_ROW_COUNTS.map((maxRowCount) => ({
+  const { min, preferred, max } = STRIP_CELL_SIZES;
+  const candidates = STRIP_ROW_COUNTS.map((maxRowCount) => ({
     strokeCount,
     width: size.width,
     maxRowCount,
-  })).find((constraints) => {
-    const { height, cellSize } = getStripLayout(constraints);
-    return height <= size.height && cellSize >= MIN_STRIP_CELL_SIZE;
-  });
+    maxCellSize: Math.min(max, size.height / maxRowCount - STRIP_LABEL_HEIGHT - spacing.xs),
+  })).filter(({ maxCellSize }) => maxCellSize >= min);
+  const findStrip = (minCellSize: number): StripConstraints | undefined =>
+    candidates.find((candidate) => getStripLayout(candidate).cellSize >= minCellSize);
+  return findStrip(preferred) ?? findStrip(min);
 }

@@ -25,14 +25,10 @@ export function doRectsOverlap(first: Rect, second: Rect): boolean {
   );
 }
 
-export function countPointsInRect(points: readonly Point[], rect: Rect): number {
-  const { left, top } = rect;
-  const right = left + rect.width;
-  const bottom = top + rect.height;
-  let count = 0;
-  for (let index = 0; index < points.length; index++) {
-    const { x, y } = points[index];
-    if (x >= left && x <= right && y >= top && y <= bottom) count++;
-  }
-  return count;
+/** Returns 0 for a point inside `rect`. */
+export function getDistanceToRect({ x, y }: Point, { left, top, width, height }: Rect): number {
+  return Math.hypot(
+    Math.max(left - x, 0, x - left - width),
+    Math.max(top - y, 0, y - top - height),
+  );
 }

@@ -2,13 +2,15 @@ import { GRID_SIZE } from '../../constants/grid';
 import { errorKindLabels } from '../../constants/strings/errors';
 import { MIN_TARGET_SIZE, spacing, textSizes } from '../../constants/theme';
 import type { Point } from '../../types/geometry';
-import type { GradingError, Verdict } from '../../types/grading';
+import type { ErrorKind, GradingError, Verdict } from '../../types/grading';
 import type { InkStroke } from '../../types/ink';
 import type { Kanji } from '../../types/kanji';
 import { getPointAtLength, getPolylineLength, resamplePolyline } from '../geometry/polyline';
 import { transformPoints } from '../geometry/transform';
-import { layOutBubbles } from './bubbleLayout';
-import { countPointsInRect, type Rect } from './rect';
+import { INK_WIDTH } from '../ink/inkOutline';
+import { type BubblePosition, layOutBubbles } from './bubbleLayout';
+import { createPointCounter, type PointCounter } from './pointCounter';
+import type { Rect } from './rect';
 
 export interface VerdictLayoutInput {
   kanji: Pick<Kanji, 'strokes'>;
@@ -18,11 +20,8 @@ export interface VerdictLayoutInput {
   size: number;
 }
 
-export interface Bubble {
+export interface Bubble extends BubblePosition {
   error: GradingError;
-  rect: Rect;
-  /** The point of the stroke at which the bubble's leader line ends. */
-  anchor: Point;
   /** False when the bubble shows only its number. */
   hasReason: boolean;
 }
@@ -41,7 +40,7 @@ const MAX_REASON_COUNT = 4;
 const MAX_REASON_COVERAGE = 0.13;
 /** As fractions of the square's side. */
 const PASS_MARK_SIZE = 0.92;
-const FAIL_MARK_SIZE = 0.2;
+const FAIL_MARK_SIZE = 0.18;
 const FAIL_MARK_MARGIN = 0.025;
 /** In units. */
 const INK_POINT_SPACING = 4;
@@ -55,36 +54,30 @@ function getErrorPolyline(error: GradingError, input: VerdictLayoutInput): reado
   return transformPoints(points, input.verdict.modelToInk);
 }
 
-function getAnchor(error: GradingError, input: VerdictLayoutInput): Point {
-  const polyline = getErrorPolyline(error, input);
+/** Returns the points of `polyline` to which a bubble may point, in order of preference. */
+function listAnchors(kind: ErrorKind, polyline: readonly Point[]): Point[] {
   const length = getPolylineLength(polyline);
-  if (error.kind === 'ending' || error.kind === 'overshoot') {
-    return getPointAtLength(polyline, length - ANCHOR_INSET);
-  }
-  const isAboutStart = error.kind === 'order' || error.kind === 'direction';
-  return getPointAtLength(polyline, isAboutStart ? ANCHOR_INSET : length / 2);
+  const [start, middle, end] = [ANCHOR_INSET, length / 2, length - ANCHOR_INSET].map((arcLength) =>
+    getPointAtLength(polyline, arcLength),
+  );
+  if (kind === 'ending' || kind === 'overshoot') return [end];
+  return kind === 'direction' ? [start] : [start, middle, end];
 }
 
-/** Returns evenly spaced points of the ink and of the missing strokes, in units. */
-function sampleInk(input: VerdictLayoutInput): Point[] {
-  const missingPolylines = input.verdict.errors
-    .filter(({ kind }) => kind === 'missing')
-    .map((error) => getErrorPolyline(error, input));
-  return [...input.strokes, ...missingPolylines].flatMap((polyline) => {
-    const length = Math.min(GRID_SIZE, getPolylineLength(polyline));
-    return resamplePolyline(polyline, 2 + Math.floor(length / INK_POINT_SPACING));
-  });
+function samplePolyline(polyline: readonly Point[]): Point[] {
+  const length = Math.min(GRID_SIZE, getPolylineLength(polyline));
+  return resamplePolyline(polyline, 2 + Math.floor(length / INK_POINT_SPACING));
 }
 
 /** Returns the corner with the least ink; top right on a tie. */
-function findFailMarkRect(inkPoints: readonly Point[], size: number): Rect {
+function findFailMarkRect(countInkPoints: PointCounter, size: number): Rect {
   const side = FAIL_MARK_SIZE * size;
   const near = FAIL_MARK_MARGIN * size;
   const far = size - near - side;
   return [near, far]
     .flatMap((top) => [far, near].map((left) => ({ left, top, width: side, height: side })))
     .reduce((best, rect) =>
-      countPointsInRect(inkPoints, rect) < countPointsInRect(inkPoints, best) ? rect : best,
+      countInkPoints(rect, near) < countInkPoints(best, near) ? rect : best,
     );
 }
 
@@ -98,32 +91,51 @@ function getReasonBubbleWidth({ kind }: GradingError): number {
   return MIN_TARGET_SIZE + Math.ceil(textWidth) + spacing.md;
 }
 
-export function getVerdictLayout(input: VerdictLayoutInput): VerdictLayout {
-  const { verdict, size } = input;
-  if (verdict.result === 'pass') {
-    const side = PASS_MARK_SIZE * size;
-    const margin = (size - side) / 2;
-    return { mark: { left: margin, top: margin, width: side, height: side }, bubbles: [] };
-  }
+function hasRoomForReasons(errors: readonly GradingError[], size: number): boolean {
+  const totalWidth = errors.reduce((sum, error) => sum + getReasonBubbleWidth(error), 0);
+  return (
+    errors.length <= MAX_REASON_COUNT &&
+    totalWidth * MIN_TARGET_SIZE <= MAX_REASON_COVERAGE * size * size
+  );
+}
 
+function getFailLayout(input: VerdictLayoutInput): VerdictLayout {
+  const { strokes, verdict, size } = input;
   const scale = size / GRID_SIZE;
   const scalePoint = ({ x, y }: Point): Point => ({ x: x * scale, y: y * scale });
-  const inkPoints = sampleInk(input).map(scalePoint);
-  const mark = findFailMarkRect(inkPoints, size);
-
   const errors = verdict.errors.slice(0, MAX_BUBBLE_COUNT);
-  const totalWidth = errors.reduce((sum, error) => sum + getReasonBubbleWidth(error), 0);
-  const hasReason =
-    errors.length <= MAX_REASON_COUNT &&
-    totalWidth * MIN_TARGET_SIZE <= MAX_REASON_COVERAGE * size * size;
-  const requests = errors.map((error) => ({
-    anchor: scalePoint(getAnchor(error, input)),
-    width: hasReason ? getReasonBubbleWidth(error) : MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-  }));
-  const rects = layOutBubbles(requests, { squareSize: size, inkPoints, obstacles: [mark] });
-  const bubbles = rects.flatMap((rect, index) =>
-    rect ? [{ error: errors[index], rect, anchor: requests[index].anchor, hasReason }] : [],
+  const hasReason = hasRoomForReasons(errors, size);
+  const requests = errors.map((error) => {
+    const polyline = getErrorPolyline(error, input);
+    const anchors = listAnchors(error.kind, polyline).map(scalePoint);
+    return {
+      // A bare number keeps to the preferred anchor, as the numbers of Step 1 do.
+      anchors: hasReason ? anchors : anchors.slice(0, 1),
+      strokePoints: samplePolyline(polyline).map(scalePoint),
+      width: hasReason ? getReasonBubbleWidth(error) : MIN_TARGET_SIZE,
+      height: MIN_TARGET_SIZE,
+    };
+  });
+
+  // This adds the missing strokes, and gives the wrong ones twice the weight.
+  const inkPoints = [
+    ...strokes.flatMap(samplePolyline).map(scalePoint),
+    ...requests.flatMap(({ strokePoints }) => strokePoints),
+  ];
+  const countInkPoints = createPointCounter(inkPoints, size);
+  const mark = findFailMarkRect(countInkPoints, size);
+  // A number's disc is smaller than its touch target.
+  const clearance = (scale * INK_WIDTH) / 2 + (hasReason ? spacing.xs : -spacing.sm);
+  const area = { squareSize: size, countInkPoints, clearance, obstacles: [mark] };
+  const bubbles = layOutBubbles(requests, area).flatMap((position, index) =>
+    position ? [{ ...position, error: errors[index], hasReason }] : [],
   );
   return { mark, bubbles };
+}
+
+export function getVerdictLayout(input: VerdictLayoutInput): VerdictLayout {
+  if (input.verdict.result === 'fail') return getFailLayout(input);
+  const side = PASS_MARK_SIZE * input.size;
+  const margin = (input.size - side) / 2;
+  return { mark: { left: margin, top: margin, width: side, height: side }, bubbles: [] };
 }

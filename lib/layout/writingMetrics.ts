@@ -17,7 +17,7 @@ const TABLET: WritingMetrics = {
   gap: 14,
   switcherHeight: 56,
   headerHeight: 96,
-  minCoachingHeight: 172,
+  minCoachingHeight: 212,
   buttonsHeight: 140,
 };
 const TABLET_PORTRAIT: WritingMetrics = {
@@ -37,15 +37,15 @@ const TALL_PHONE: WritingMetrics = {
   buttonsHeight: 136,
 };
 const PHONE: WritingMetrics = { ...TALL_PHONE, headerHeight: 68, buttonsHeight: 66 };
-const SMALL_TABLET: WritingMetrics = { ...PHONE, paddingY: 12, buttonsHeight: 122 };
+const SMALL_TABLET: WritingMetrics = { ...PHONE, paddingY: 12, buttonsHeight: 130 };
 const SHORT_PHONE: WritingMetrics = {
   paddingX: 16,
   paddingY: 8,
   gap: 8,
   switcherHeight: 44,
   headerHeight: 52,
-  minCoachingHeight: 58,
-  buttonsHeight: 60,
+  minCoachingHeight: 56,
+  buttonsHeight: 62,
 };
 const MINIMUM: WritingMetrics = {
   paddingX: 12,
@@ -60,7 +60,8 @@ const MINIMUM: WritingMetrics = {
 /** The first row whose minimum the area meets applies. */
 const LANDSCAPE_METRICS = [
   { minHeight: 640, metrics: TABLET },
-  { minHeight: 440, metrics: SMALL_TABLET },
+  { minHeight: 520, metrics: SMALL_TABLET },
+  { minHeight: 400, metrics: PHONE },
   { minHeight: 296, metrics: SHORT_PHONE },
 ];
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { verdictStrings } from '../../../constants/strings/practice';
 import type { WritingSession } from '../../../hooks/useWritingSession';
@@ -16,6 +16,8 @@ interface VerdictCardProps {
   size: Size;
   /** The line under the title of a ○. */
   passMessage?: string;
+  /** A last row for a ○, shown where the card has room. */
+  passFooter?: ReactNode;
 }
 
 /** A shorter space shows one row at a time. */
@@ -26,18 +28,17 @@ export function VerdictCard({
   verdict,
   size,
   passMessage = verdictStrings.passSummary,
+  passFooter,
 }: VerdictCardProps): ReactElement {
   const summary =
     verdict.result === 'pass'
       ? { title: verdictStrings.passTitle, message: passMessage }
       : summarizeFailure(verdict, session.kanji.strokeCount);
-  const VerdictView = size.height >= MIN_DETAILS_HEIGHT ? VerdictDetails : VerdictPager;
-  return (
-    <VerdictView
-      session={session}
-      heading={{ ...summary, result: verdict.result }}
-      adviceList={listAdvice(session)}
-      size={size}
-    />
+  const heading = { ...summary, result: verdict.result };
+  const viewProps = { session, heading, adviceList: listAdvice(session), size };
+  return size.height >= MIN_DETAILS_HEIGHT ? (
+    <VerdictDetails {...viewProps} footer={passFooter} />
+  ) : (
+    <VerdictPager {...viewProps} />
   );
 }

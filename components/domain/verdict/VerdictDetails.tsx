@@ -1,14 +1,16 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../constants/theme';
+import { useFontScale } from '../../../hooks/useFontScale';
 import type { WritingSession } from '../../../hooks/useWritingSession';
 import type { Size } from '../../../lib/layout/rect';
+import { getVerdictCardLayout } from '../../../lib/layout/verdictCardLayout';
 import { Card } from '../../ui/Card';
 import { type Advice, AdviceRow } from './AdviceRow';
 import { GlyphComparison } from './GlyphComparison';
 import { PassedChecks } from './PassedChecks';
 import { VerdictHeading, type VerdictHeadingContent } from './VerdictHeading';
+import { VerdictSummaryRow } from './VerdictSummaryRow';
 
 export interface VerdictViewProps {
   session: WritingSession;
@@ -18,62 +20,54 @@ export interface VerdictViewProps {
   size: Size;
 }
 
-const GAP = 10;
-/** From this width the comparison is beside the list instead of under it. */
-const MIN_TWO_COLUMN_WIDTH = 520;
-const TWO_COLUMN_COMPARISON_FRACTION = 0.38;
-const MIN_LARGE_HEADING_HEIGHT = 340;
-/** Heights at font scale 1, from which the comparison takes the remainder. The list scrolls. */
-const HEIGHTS = { large: 53, regular: 44, adviceRow: 64, passedChecks: 27, minComparison: 104 };
+interface VerdictDetailsProps extends VerdictViewProps {
+  footer?: ReactNode;
+}
 
 /** The verdict as a card: heading, advice or passed checks, and the comparison. */
 export function VerdictDetails({
   session,
   heading,
   adviceList,
-  size: { width, height },
-}: VerdictViewProps): ReactElement {
-  const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH;
-  const headingSize = height >= MIN_LARGE_HEADING_HEIGHT ? 'large' : 'regular';
-  const padding = headingSize === 'large' ? spacing.xl : spacing.md;
-  const innerHeight = height - 2 * padding;
-  const listHeight =
-    heading.result === 'pass'
-      ? HEIGHTS.passedChecks + GAP
-      : adviceList.length * (HEIGHTS.adviceRow + GAP);
-  const remainingHeight = innerHeight - HEIGHTS[headingSize] - GAP - listHeight;
+  size,
+  footer,
+}: VerdictDetailsProps): ReactElement {
+  const layout = getVerdictCardLayout(size, adviceList.length, useFontScale());
+  const { padding, gap, headingSize, comparisonPosition, comparisonSize } = layout;
+  const comparison = <GlyphComparison session={session} {...comparisonSize} />;
 
   return (
-    <Card style={styles.card}>
-      <ScrollView persistentScrollbar contentContainerStyle={[styles.list, { padding }]}>
-        <VerdictHeading {...heading} size={headingSize} />
-        {heading.result === 'pass' && <PassedChecks />}
-        {adviceList.map((advice, index) => (
-          <AdviceRow key={index} advice={advice} />
-        ))}
-        {!hasTwoColumns && (
-          <GlyphComparison
-            session={session}
-            width={width - 2 * padding}
-            height={Math.max(HEIGHTS.minComparison, remainingHeight)}
-          />
+    <Card style={[styles.card, { paddingHorizontal: padding, gap: padding }]}>
+      <View style={[styles.mainColumn, { paddingTop: padding, gap }]}>
+        {comparisonPosition === 'heading' ? (
+          <VerdictSummaryRow session={session} heading={heading} {...comparisonSize} />
+        ) : (
+          <VerdictHeading {...heading} size={headingSize} />
         )}
-      </ScrollView>
-      {hasTwoColumns && (
-        <View style={[styles.sideColumn, { paddingRight: padding }]}>
-          <GlyphComparison
-            session={session}
-            width={TWO_COLUMN_COMPARISON_FRACTION * width}
-            height={innerHeight}
-          />
-        </View>
-      )}
+        <ScrollView
+          persistentScrollbar
+          alwaysBounceVertical={false}
+          contentContainerStyle={[
+            { gap, paddingBottom: padding },
+            (comparisonPosition === 'below' || heading.result === 'pass') && styles.spreadList,
+          ]}
+        >
+          {heading.result === 'pass' && <PassedChecks />}
+          {adviceList.map((advice, index) => (
+            <AdviceRow key={index} advice={advice} />
+          ))}
+          {comparisonPosition === 'below' && comparison}
+          {layout.hasFooter && footer}
+        </ScrollView>
+      </View>
+      {comparisonPosition === 'side' && <View style={styles.sideColumn}>{comparison}</View>}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, flexDirection: 'row', padding: 0, overflow: 'hidden' },
-  list: { flexGrow: 1, justifyContent: 'space-around', gap: GAP },
+  card: { flex: 1, flexDirection: 'row', paddingVertical: 0 },
+  mainColumn: { flex: 1 },
+  spreadList: { flexGrow: 1, justifyContent: 'space-around' },
   sideColumn: { justifyContent: 'center' },
 });

@@ -17,10 +17,10 @@ interface VerdictMarkProps {
 
 const MARK_BOX_SIZE = 100;
 
-/** The ○ starts at the bottom, runs clockwise and passes its own start, as a teacher draws it. */
+/** The ○ starts at the bottom and runs clockwise, as a teacher draws it. */
 const MARKS = {
   pass: {
-    path: 'M54 94C26 96 4 78 4 51C4 24 24 4 51 4C77 4 96 24 96 50C96 74 80 93 56 97C50 98 45 98 40 97.5',
+    path: 'M49 97C23 97 3 77 3 51C3 24 24 3 51 3C77 3 97 23 97 49C97 76 76 97 49 97',
     strokeWidth: 3.2,
     opacity: 0.78,
   },

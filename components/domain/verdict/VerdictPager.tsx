@@ -7,82 +7,89 @@ import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { PressableSurface } from '../../ui/PressableSurface';
 import { AdviceRow } from './AdviceRow';
-import { GlyphComparison } from './GlyphComparison';
 import type { VerdictViewProps } from './VerdictDetails';
-import { VerdictHeading } from './VerdictHeading';
+import { VerdictSummaryRow } from './VerdictSummaryRow';
 
-const PADDING = 6;
-const MAX_COMPARISON_FRACTION = 0.38;
-const MIN_REGULAR_HEADING_HEIGHT = 58;
+const GAP = 6;
+/** The summary's vertical padding, as a fraction of its height. */
+const SUMMARY_PADDING_FRACTION = 0.09;
+/** From this height the summary has a row of its own above the advice. */
+const MIN_TWO_ROW_HEIGHT = 116;
+const SUMMARY_ROW_HEIGHT = 54;
 
-/** The verdict in one row: a page for each piece of advice, then the comparison. */
-export function VerdictPager({
+function SummaryPage({
   session,
   heading,
-  adviceList,
-  size: { width, height },
-}: VerdictViewProps): ReactElement {
+  size,
+}: Omit<VerdictViewProps, 'adviceList'>): ReactElement {
+  const backgroundColor = heading.result === 'pass' ? palettes.pass.tint : colors.surface;
+  const paddingVertical = Math.round(SUMMARY_PADDING_FRACTION * size.height);
+  const paddingHorizontal = Math.max(spacing.sm, paddingVertical);
+  return (
+    <View style={[styles.summary, { backgroundColor, paddingHorizontal, paddingVertical }]}>
+      <VerdictSummaryRow
+        session={session}
+        heading={heading}
+        width={size.width - 2 * paddingHorizontal}
+        height={size.height - 2 * paddingVertical}
+      />
+    </View>
+  );
+}
+
+/** The verdict in a short space: one piece of advice at a time, and the summary. */
+export function VerdictPager({ adviceList, size, ...summary }: VerdictViewProps): ReactElement {
   const [selectedIndex, setSelectedIndex] = useState(0);
   const playingIndex = adviceList.findIndex(({ isPlaying }) => isPlaying);
   if (playingIndex >= 0 && playingIndex !== selectedIndex) setSelectedIndex(playingIndex);
-  const pageCount = adviceList.length + 1;
+  if (adviceList.length === 0) return <SummaryPage {...summary} size={size} />;
+
+  const hasTwoRows = size.height >= MIN_TWO_ROW_HEIGHT;
+  const pageCount = adviceList.length + (hasTwoRows ? 0 : 1);
   const pageIndex = selectedIndex % pageCount;
-  const pageWidth = pageCount > 1 ? width - MIN_TARGET_SIZE - PADDING : width;
+  const pageSize = {
+    width: size.width - MIN_TARGET_SIZE - GAP,
+    height: size.height - (hasTwoRows ? SUMMARY_ROW_HEIGHT + GAP : 0),
+  };
 
   function showNextPage(): void {
-    session.stopPlayback();
+    summary.session.stopPlayback();
     setSelectedIndex(pageIndex + 1);
   }
 
   return (
-    <View style={styles.row}>
-      <View style={styles.fill}>
-        {pageIndex < adviceList.length ? (
-          <AdviceRow advice={adviceList[pageIndex]} height={height} />
-        ) : (
-          <View
-            style={[styles.summary, { height, backgroundColor: palettes[heading.result].tint }]}
+    <View style={styles.column}>
+      {hasTwoRows && <SummaryPage {...summary} size={{ ...size, height: SUMMARY_ROW_HEIGHT }} />}
+      <View style={styles.row}>
+        <View style={styles.page}>
+          {pageIndex < adviceList.length ? (
+            <AdviceRow advice={adviceList[pageIndex]} height={pageSize.height} />
+          ) : (
+            <SummaryPage {...summary} size={pageSize} />
+          )}
+        </View>
+        {pageCount > 1 && (
+          <PressableSurface
+            accessibilityLabel={verdictStrings.formatNextPage(pageIndex + 1, pageCount)}
+            onPress={showNextPage}
+            style={styles.nextButton}
           >
-            <View style={styles.fill}>
-              <VerdictHeading
-                {...heading}
-                size={height >= MIN_REGULAR_HEADING_HEIGHT ? 'regular' : 'compact'}
-              />
-            </View>
-            <GlyphComparison
-              session={session}
-              width={MAX_COMPARISON_FRACTION * pageWidth}
-              height={height - 2 * PADDING}
-            />
-          </View>
+            <Icon name="chevron-forward" size={20} />
+            <AppText size="caption" color={colors.textMuted}>
+              {pageIndex + 1}/{pageCount}
+            </AppText>
+          </PressableSurface>
         )}
       </View>
-      {pageCount > 1 && (
-        <PressableSurface
-          accessibilityLabel={verdictStrings.formatNextPage(pageIndex + 1, pageCount)}
-          onPress={showNextPage}
-          style={styles.nextButton}
-        >
-          <Icon name="chevron-forward" size={20} />
-          <AppText size="caption" color={colors.textMuted}>
-            {pageIndex + 1}/{pageCount}
-          </AppText>
-        </PressableSurface>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: PADDING },
-  fill: { flex: 1 },
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.md,
-    paddingRight: spacing.sm,
-    borderRadius: radii.lg,
-  },
+  column: { gap: GAP },
+  row: { flexDirection: 'row', gap: GAP },
+  page: { flex: 1 },
+  summary: { borderRadius: radii.lg },
   nextButton: {
     width: MIN_TARGET_SIZE,
     alignItems: 'center',

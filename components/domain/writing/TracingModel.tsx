@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { colors } from '../../../constants/theme';
 import type { Stroke } from '../../../types/stroke';
@@ -11,6 +11,8 @@ interface TracingModelProps {
   nextStroke?: Stroke;
 }
 
+const MemoizedModelGlyph = memo(ModelGlyph);
+
 function getModelColor(): string {
   return colors.model;
 }
@@ -19,7 +21,7 @@ function getModelColor(): string {
 export function TracingModel({ strokes, nextStroke }: TracingModelProps): ReactElement {
   return (
     <>
-      <ModelGlyph strokes={strokes} getColor={getModelColor} />
+      <MemoizedModelGlyph strokes={strokes} getColor={getModelColor} />
       {nextStroke && <ModelStroke stroke={nextStroke} color={colors.modelNext} />}
     </>
   );

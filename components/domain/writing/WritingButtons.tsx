@@ -72,8 +72,7 @@ export function WritingButtons({
   const rowHeight = hasTwoRows ? (height - gap) / 2 : height;
   const hasIcons =
     size === 'regular' || rowHeight >= COMPACT_HEIGHTS.icon + COMPACT_HEIGHTS.text * fontScale;
-  // In one column the writing hand rests on its own end of the row, so Check is at the other.
-  const isMirrored = !layout.isLandscape && (layout.hand === 'right') !== hasTwoRows;
+  const isMirrored = !layout.isLandscape && layout.hand === 'left';
   const rowStyle = [styles.fill, isMirrored ? styles.mirroredRow : styles.row, { gap }];
 
   const mainButton = (

@@ -1,15 +1,13 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { coachingStrings } from '../../../constants/strings/practice';
-import { useAppStore } from '../../../hooks/useAppStore';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { getStripLayout } from '../../../lib/ink/stripLayout';
 import {
   fitStrokeStrip,
   getBannerHeight,
   getCoachingLayout,
-  MIN_COACHING_CARD_HEIGHT,
 } from '../../../lib/layout/coachingLayout';
 import type { Size } from '../../../lib/layout/rect';
 import { CoachingBanner } from '../../domain/writing/CoachingBanner';
@@ -19,29 +17,26 @@ import { Card } from '../../ui/Card';
 import { HintLine } from '../../ui/HintLine';
 import { getTracingMessage } from './getTracingMessage';
 import { TracingStrip } from './TracingStrip';
+import { useLatestStrokeError } from './useLatestStrokeError';
 import { MIN_WORD_CLUES_HEIGHT, WordClues } from './WordClues';
 
-interface CoachingCardProps extends CoachingState {
+interface CoachingCardProps {
+  session: CoachingState;
   /** The space to fill, in points. */
   size: Size;
 }
 
 /** Says what to do before Check. Rows are dropped as the space gets shorter. */
-export const CoachingCard = memo(function CoachingCard({
-  size,
-  ...state
-}: CoachingCardProps): ReactElement {
-  const { kanji, step, strokes } = state;
-  const settings = useAppStore(({ settings }) => settings);
-  const layout = getCoachingLayout(size, useFontScale());
-  const message = getTracingMessage(state, settings) ?? getCoachingMessage(state);
-  if (size.height < MIN_COACHING_CARD_HEIGHT) {
-    return <CoachingBanner {...message} height={size.height} />;
-  }
-
-  const { padding, gap, hasTitle, reference } = layout;
+export function CoachingCard({ session, size }: CoachingCardProps): ReactElement {
+  const { kanji, step, strokes } = session;
+  const latestError = useLatestStrokeError(session);
   // The writing hint and the strip reveal the order, so only Step 1 has them.
   const note = step === 1 ? kanji.writingHint : coachingStrings.formatMeaning(kanji.meaning);
+  const layout = getCoachingLayout(size, note.length, useFontScale());
+  const message = getTracingMessage(session, latestError) ?? getCoachingMessage(session);
+  if (!layout) return <CoachingBanner {...message} height={size.height} />;
+
+  const { padding, gap, hasTitle, reference } = layout;
   const strip = step === 1 ? fitStrokeStrip(kanji.strokeCount, reference) : undefined;
   const hasWords = step !== 1 && reference.height >= MIN_WORD_CLUES_HEIGHT;
   const stripHeight = strip ? getStripLayout(strip).height : 0;
@@ -58,7 +53,7 @@ export const CoachingCard = memo(function CoachingCard({
       {hasWords && <WordClues kanji={kanji} isAnswerHidden={step === 3} {...reference} />}
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { flex: 1, justifyContent: 'space-between' },

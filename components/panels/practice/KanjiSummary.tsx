@@ -16,12 +16,12 @@ interface KanjiSummaryProps extends Size {
 }
 
 const GLYPH_HEIGHT_FRACTION = 0.76;
-const MIN_LARGE_HEIGHT = 64;
+const MIN_LARGE_HEIGHT = 65;
 
 /** The character with its elementary-school readings, stroke count and radical. */
 export function KanjiSummary({ kanji, width, height }: KanjiSummaryProps): ReactElement {
   const glyphSize = Math.round(GLYPH_HEIGHT_FRACTION * height);
-  const readingSize = height >= MIN_LARGE_HEIGHT ? 'subtitle' : 'label';
+  const readingSize = height >= MIN_LARGE_HEIGHT ? 'title' : 'label';
   const textWidth = width - glyphSize - spacing.md;
   const readings = selectHeaderReadings(kanji, textWidth / textSizes[readingSize].fontSize);
 
@@ -33,8 +33,8 @@ export function KanjiSummary({ kanji, width, height }: KanjiSummaryProps): React
           {readings.join(practiceStrings.readingSeparator)}
         </FittedText>
         <FittedText size="small" color={colors.textMuted}>
-          {`${practiceStrings.formatStrokeCount(kanji.strokeCount)}   ${practiceStrings.radical} `}
-          <AppText size="small" font="handwriting" color={colors.textMuted}>
+          {practiceStrings.formatFacts(kanji.strokeCount)}
+          <AppText size="small" font="handwriting" style={styles.radical}>
             {kanji.radical}
           </AppText>
         </FittedText>
@@ -45,4 +45,5 @@ export function KanjiSummary({ kanji, width, height }: KanjiSummaryProps): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  radical: { fontSize: textSizes.label.fontSize },
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 
 import { useWritingSession } from '../../../hooks/useWritingSession';
 import type { WritingLayout } from '../../../lib/layout/writingLayout';
@@ -10,6 +10,7 @@ import { WritingButtons } from '../../domain/writing/WritingButtons';
 import { WritingSquare } from '../../domain/writing/WritingSquare';
 import { FlowerCelebration } from '../flower/FlowerCelebration';
 import { CoachingCard } from './CoachingCard';
+import { StepTrack } from './StepTrack';
 import { usePagerLock } from './usePagerLock';
 import { useStepFlow } from './useStepFlow';
 
@@ -22,12 +23,9 @@ interface StepViewProps {
 /** Steps 1–3. One instance serves every kanji and step, so that the canvas stays mounted. */
 export function StepView({ kanji, step, layout }: StepViewProps): ReactElement {
   const session = useWritingSession(kanji, step);
-  const { strokes, verdict, notice, playback } = session;
+  const { strokes, verdict } = session;
   const { checkInk, verdictAction, passMessage, flower, closeFlower } = useStepFlow(session);
   const handleTouchChange = usePagerLock(strokes.length > 0 && !verdict);
-  // The Step 1 hint grades the newest stroke, so the card renders after that stroke's ink.
-  const deferredStrokes = useDeferredValue(strokes);
-  const coachedStrokes = deferredStrokes.length < strokes.length ? deferredStrokes : strokes;
 
   return (
     <>
@@ -45,16 +43,10 @@ export function StepView({ kanji, step, layout }: StepViewProps): ReactElement {
             verdict={verdict}
             size={layout.coaching}
             passMessage={passMessage}
+            passFooter={<StepTrack kanjiId={kanji.id} />}
           />
         ) : (
-          <CoachingCard
-            kanji={kanji}
-            step={step}
-            strokes={coachedStrokes}
-            notice={notice}
-            playback={playback}
-            size={layout.coaching}
-          />
+          <CoachingCard session={session} size={layout.coaching} />
         )}
       </Slot>
       <Slot rect={layout.buttons}>

@@ -34,6 +34,7 @@ export function TracingStrip({
           strokes={deferredKanji.strokes}
           accentColor={accent}
           width={constraints.width}
+          maxCellSize={constraints.maxCellSize}
           maxRowCount={constraints.maxRowCount}
         />
       )}

@@ -14,9 +14,9 @@ interface WordCluesProps extends Size {
 }
 
 export const MIN_WORD_CLUES_HEIGHT = 52;
-const COLUMN_COUNT = 2;
+const MIN_TILE_WIDTH = 140;
 const GAP = spacing.sm;
-const MAX_FONT_SIZE = 28;
+const MAX_FONT_SIZE = 32;
 
 /** The kanji's words: read in Step 2, and blanked as further clues in Step 3. */
 export const WordClues = memo(function WordClues({
@@ -26,7 +26,7 @@ export const WordClues = memo(function WordClues({
   height,
 }: WordCluesProps): ReactElement {
   const rowCount = height >= 2 * MIN_WORD_CLUES_HEIGHT + GAP ? 2 : 1;
-  const usages = kanji.usages.slice(0, rowCount * COLUMN_COUNT);
+  const usages = kanji.usages.slice(0, rowCount * Math.floor(width / MIN_TILE_WIDTH));
   const columnCount = Math.ceil(usages.length / rowCount);
   const tileSize = {
     width: Math.floor((width + GAP) / columnCount - GAP),

@@ -1,8 +1,7 @@
 import { coachingStrings } from '../../../constants/strings/practice';
 import { colors, palettes, practicePalettes } from '../../../constants/theme';
 import { describeError } from '../../../lib/grading/describeError';
-import { gradeLatestStroke } from '../../../lib/grading/gradeLatestStroke';
-import type { GradingSettings } from '../../../types/settings';
+import type { GradingError } from '../../../types/grading';
 import { getModelPath } from '../../domain/glyph/glyphPaths';
 import type { CoachingMessage } from '../../domain/writing/CoachingBanner';
 import type { CoachingState } from '../../domain/writing/getCoachingMessage';
@@ -11,13 +10,12 @@ import { GlyphThumbnail, ThumbnailStroke } from '../../domain/writing/GlyphThumb
 /** Returns Step 1's hint on a stroke that Check would reject, else its next stroke, if any. */
 export function getTracingMessage(
   { kanji, step, strokes, notice, playback }: CoachingState,
-  settings: GradingSettings,
+  latestError: GradingError | undefined,
 ): CoachingMessage | undefined {
   if (step !== 1 || notice || playback) return undefined;
 
-  const error = strokes.length > 0 && gradeLatestStroke({ kanji, strokes, step, settings });
-  if (error) {
-    const message = describeError(error);
+  if (latestError) {
+    const message = describeError(latestError);
     return { title: coachingStrings.hintTitle, message, palette: palettes.amber, picture: 'bulb' };
   }
 

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 
@@ -9,18 +9,16 @@ import { useAppStore } from '../../../hooks/useAppStore';
  */
 export function usePagerLock(hasUncheckedInk: boolean): (isTouched: boolean) => void {
   const setPagerLocked = useAppStore((state) => state.setPagerLocked);
-  // A ref, because state would render the whole step at every touch-down.
-  const isSquareTouched = useRef(false);
+  const [isLockedByTouch, setLockedByTouch] = useState(false);
+  const isLocked = hasUncheckedInk || isLockedByTouch;
 
   useFocusEffect(
     useCallback(() => {
-      setPagerLocked(hasUncheckedInk || isSquareTouched.current);
+      setPagerLocked(isLocked);
       return () => setPagerLocked(false);
-    }, [hasUncheckedInk, setPagerLocked]),
+    }, [isLocked, setPagerLocked]),
   );
 
-  return (isTouched) => {
-    isSquareTouched.current = isTouched;
-    setPagerLocked(hasUncheckedInk || isTouched);
-  };
+  // While ink holds the lock, a touch changes no state and so causes no render.
+  return (isTouched) => setLockedByTouch(isTouched && !hasUncheckedInk);
 }
