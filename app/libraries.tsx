@@ -1,0 +1,1 @@
+export { LibrariesPanel as default } from '../components/panels/about/LibrariesPanel';

@@ -1,0 +1,1 @@
+export { LicencePanel as default } from '../components/panels/about/LicencePanel';
