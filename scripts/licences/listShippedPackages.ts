@@ -20,7 +20,7 @@ const BUILD_TOOL_PATTERNS = [
   /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$/,
   /^(commander|expo-modules-autolinking|find-up|hermes-compiler|metro-source-map|plist)$/,
   /^(convert-source-map|loose-envify|picocolors|react-refresh|sf-symbols-typescript)$/,
-  /^(pretty-format|react-devtools-core|tinyglobby|type-fest|ws|xml2js|yargs)$/,
+  /^(anser|ansi-regex|pretty-format|react-devtools-core|tinyglobby|type-fest|ws|xml2js|yargs)$/,
 ];
 /** Builds of Skia, which is listed once as a native library. */
 const SKIA_BINARY_PATTERN = /^react-native-skia-|^canvaskit-wasm$/;
