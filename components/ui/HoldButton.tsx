@@ -13,6 +13,7 @@ import type { Label } from '../../types/label';
 import { CaptionedLabel, formatLabel } from './CaptionedLabel';
 
 const HOLD_DURATION_MS = 3000;
+export const HOLD_BUTTON_HEIGHT = 60;
 
 /** The fill reports the remaining time, so reduced motion must not skip it. */
 const FILL_TIMING = {
@@ -81,7 +82,7 @@ export function HoldButton({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 60,
+    minHeight: HOLD_BUTTON_HEIGHT,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
     overflow: 'hidden',

@@ -39,11 +39,12 @@ export const resetStrings = {
     failed: { text: '記録を消せませんでした', caption: "Couldn't reset progress" },
   },
   formatWarning: (flowerCount: number): string =>
-    `${flowerCount > 0 ? `花まる${flowerCount}個と、` : ''}これまでの練習の記録が消えます。\n元にはもどせません。設定は残ります。`,
+    `${flowerCount > 0 ? `花まる${flowerCount}個と` : 'これまでの'}練習の記録が消えます。\n元には もどせません。`,
   outcomeMessages: {
-    done: 'また1字目から、花まるを集めましょう。',
-    failed: 'もう一度ためしてください。うまくいかないときは、アプリを開き直してください。',
+    done: '設定は そのまま残っています。\nまた花まるを集めましょう。',
+    failed: 'もう一度ためすか、\nアプリを開き直してください。',
   },
+  freshStart: { text: '新しくスタート', caption: 'Ready for a new start' },
   hold: { text: '3秒 長おしで消す', caption: 'Hold for 3 seconds to reset' },
   holding: { text: 'はなすと やめます', caption: 'Release to cancel' },
   cancel: { text: 'やめる', caption: 'Cancel' },

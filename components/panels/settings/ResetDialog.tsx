@@ -1,15 +1,17 @@
 import { type ReactElement, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { resetStrings, settingsStrings } from '../../../constants/strings/settings';
 import { shellStrings } from '../../../constants/strings/shell';
-import { palettes } from '../../../constants/theme';
+import { palettes, radii, spacing } from '../../../constants/theme';
 import { useAppContext } from '../../../hooks/AppProvider';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { countFlowers } from '../../../lib/progress/progressRules';
+import { FlowerMark } from '../../domain/FlowerMark';
 import { Button } from '../../ui/Button';
+import { CaptionedLabel } from '../../ui/CaptionedLabel';
 import { Dialog } from '../../ui/Dialog';
-import { HoldButton } from '../../ui/HoldButton';
+import { HOLD_BUTTON_HEIGHT, HoldButton } from '../../ui/HoldButton';
 
 const APPEARANCES = {
   confirming: { icon: 'trash-outline', palette: palettes.fail },
@@ -49,7 +51,13 @@ export function ResetDialog({ onClose }: { onClose: () => void }): ReactElement 
       }
       onRequestClose={closeUnlessResetting}
     >
-      {status !== 'done' && (
+      {status === 'done' ? (
+        // Fills the hold button's space, so that Close does not move under the finger.
+        <View style={styles.doneBanner}>
+          <FlowerMark size={36} />
+          <CaptionedLabel label={resetStrings.freshStart} color={palettes.pass.accent} />
+        </View>
+      ) : (
         <HoldButton
           label={resetStrings.hold}
           holdingLabel={resetStrings.holding}
@@ -66,3 +74,15 @@ export function ResetDialog({ onClose }: { onClose: () => void }): ReactElement 
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  doneBanner: {
+    minHeight: HOLD_BUTTON_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    borderRadius: radii.lg,
+    backgroundColor: palettes.pass.tint,
+  },
+});
