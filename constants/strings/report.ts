@@ -18,7 +18,7 @@ export const reportStrings = {
   noMistakes: 'まちがいは まだ一度もありません。',
   /** How an adult can help with the most frequent kind. */
   adviceByKind: {
-    order: '「いち、に、さん」と声に出しながらステップ1をなぞると、書き順が身につきます。',
+    order: '「いち、に、さん」と声に出してなぞると、書き順が身につきます。',
     direction: '横の線は左から、たての線は上から。ステップ1の矢印で確かめられます。',
     shape: '書いた字とお手本を見比べて、ちがう所をいっしょにさがしてみましょう。',
     ending: '設定の「書き方のコツ」で、とめ・はね・はらいだけを練習できます。',
@@ -38,7 +38,7 @@ export const reportStrings = {
     caption: 'Practised',
   }),
   filterDescriptions: {
-    difficult: '最近5回のうち、3回以上まちがえた字です。',
+    difficult: '最近5回のうち、3回以上まちがえた字です。\n赤い線は、いちばんよくまちがえる画です。',
     practised: '字をおすと、書いたときの様子を見られます。',
   },
   noDifficultTitle: { text: 'にがてな字はありません', caption: 'No difficult kanji' },
@@ -58,6 +58,7 @@ export const reportStrings = {
     text: `「${kanjiId}」の記録`,
     caption: 'Attempts',
   }),
+  correctOrder: { text: '正しい書き順', caption: 'Stroke order' },
   newestFirst: '新しい順',
   noStepAttempts: 'まだ書いていません。',
   results: {

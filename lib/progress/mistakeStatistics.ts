@@ -47,7 +47,7 @@ export function findDueStrokeIndex(
 }
 
 /** Returns those errors of one check that concern a model stroke, with that stroke's index. */
-export function listModelStrokeErrors(errors: readonly StrokeError[]): StrokeError[] {
+function listModelStrokeErrors(errors: readonly StrokeError[]): StrokeError[] {
   return errors.flatMap(({ strokeIndex, kind }) => {
     if (kind === 'tooSmall') return [];
     const modelIndex = kind === 'missing' ? strokeIndex : findDueStrokeIndex(strokeIndex, errors);

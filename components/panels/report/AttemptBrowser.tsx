@@ -3,8 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../constants/theme';
 import { type LayoutMode, useLayoutMode } from '../../../hooks/useLayoutMode';
-import { STEPS } from '../../../types/practice';
+import type { Step } from '../../../types/practice';
 import type { Attempt } from '../../../types/progress';
+import { CorrectOrderCard } from './CorrectOrderCard';
 import { ReplayCard } from './ReplayCard';
 import { StepAttemptsCard } from './StepAttemptsCard';
 
@@ -14,6 +15,11 @@ interface AttemptBrowserProps {
 }
 
 const PANE_GAP = spacing.lg;
+/** Height of the top bar and of the text around the replay's two squares, in points. */
+const REPLAY_TEXT_HEIGHT = 200;
+const MIN_REPLAY_WIDTH = 330;
+/** Later steps hold the recent work, so they come first. */
+const LISTED_STEPS: Step[] = [3, 2, 1];
 
 /** The latest fail is what an adult looks for. Without one, the latest attempt. */
 function findInitialAttempt(attempts: Attempt[]): Attempt {
@@ -25,7 +31,8 @@ function getPaneWidths(layoutMode: LayoutMode): { replayWidth: number; historyWi
   const { width, height, screenPadding, isLandscape } = layoutMode;
   const contentWidth = width - 2 * screenPadding;
   if (!isLandscape) return { replayWidth: contentWidth, historyWidth: contentWidth };
-  const replayWidth = Math.round(Math.min(0.62 * contentWidth, height));
+  const fittedWidth = Math.min(0.62 * contentWidth, 2 * (height - REPLAY_TEXT_HEIGHT));
+  const replayWidth = Math.round(Math.max(MIN_REPLAY_WIDTH, fittedWidth));
   return { replayWidth, historyWidth: contentWidth - replayWidth - PANE_GAP };
 }
 
@@ -36,7 +43,7 @@ export function AttemptBrowser({ attempts }: AttemptBrowserProps): ReactElement 
   const [selectedAttempt, setSelectedAttempt] = useState(() => findInitialAttempt(attempts));
   const [playCount, setPlayCount] = useState(0);
   const attemptsByStep = useMemo(
-    () => STEPS.map((step) => attempts.filter((attempt) => attempt.step === step).reverse()),
+    () => LISTED_STEPS.map((step) => attempts.filter((attempt) => attempt.step === step).reverse()),
     [attempts],
   );
 
@@ -64,16 +71,19 @@ export function AttemptBrowser({ attempts }: AttemptBrowserProps): ReactElement 
           playCount={playCount}
           onReplay={() => playAttempt(selectedAttempt)}
         />
+        {layoutMode.isLandscape && !layoutMode.isShort && (
+          <CorrectOrderCard kanjiId={selectedAttempt.kanjiId} width={replayWidth} />
+        )}
       </ScrollView>
       <ScrollView
         style={styles.fill}
         contentContainerStyle={[styles.paneContent, !layoutMode.isLandscape && styles.lowerContent]}
       >
-        {STEPS.map((step) => (
+        {LISTED_STEPS.map((step, index) => (
           <StepAttemptsCard
             key={step}
             step={step}
-            attempts={attemptsByStep[step - 1]}
+            attempts={attemptsByStep[index]}
             width={historyWidth}
             selectedAttempt={selectedAttempt}
             onSelect={playAttempt}
@@ -88,6 +98,11 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   replayPane: { flexGrow: 0 },
-  paneContent: { gap: spacing.md, paddingHorizontal: PANE_GAP / 2, paddingVertical: spacing.md },
+  paneContent: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: PANE_GAP / 2,
+    paddingVertical: spacing.md,
+  },
   lowerContent: { paddingTop: 0 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, type Palette, radii, spacing } from '../../../constants/theme';
+import { useFontScale } from '../../../hooks/useFontScale';
 import type { Label } from '../../../types/label';
 import { AppText } from '../../ui/AppText';
 import { CaptionedLabel, formatLabel } from '../../ui/CaptionedLabel';
@@ -17,6 +18,7 @@ interface ChartRowProps {
 }
 
 const BAR_HEIGHT = 12;
+const VALUE_WIDTH = 48;
 
 /** One labelled bar of a horizontal bar chart. */
 export function ChartRow({
@@ -26,6 +28,7 @@ export function ChartRow({
   valueText,
   palette,
 }: ChartRowProps): ReactElement {
+  const fontScale = useFontScale();
   const hasValue = fraction > 0;
   return (
     <View
@@ -34,7 +37,7 @@ export function ChartRow({
       aria-label={`${formatLabel(label)} ${valueText}`}
       style={styles.row}
     >
-      <View style={{ width: labelWidth }}>
+      <View style={{ width: labelWidth * fontScale }}>
         <CaptionedLabel label={label} size="small" />
       </View>
       <View style={[styles.track, { backgroundColor: palette.tint }]}>
@@ -44,7 +47,11 @@ export function ChartRow({
           />
         )}
       </View>
-      <AppText font="bold" color={hasValue ? colors.text : colors.textMuted} style={styles.value}>
+      <AppText
+        font="bold"
+        color={hasValue ? colors.text : colors.textMuted}
+        style={[styles.value, { minWidth: VALUE_WIDTH * fontScale }]}
+      >
         {valueText}
       </AppText>
     </View>
@@ -55,5 +62,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   track: { flex: 1, height: BAR_HEIGHT, borderRadius: radii.full },
   bar: { minWidth: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: radii.full },
-  value: { minWidth: 52, textAlign: 'right' },
+  value: { textAlign: 'right' },
 });

@@ -75,7 +75,6 @@ export function KanjiReportPanel(): ReactElement {
       accessory={
         <Button
           label={reportStrings.practise}
-          icon="brush-outline"
           onPress={openPractice}
           style={styles.practiseButton}
         />

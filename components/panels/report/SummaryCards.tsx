@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { practiceStrings } from '../../../constants/strings/practice';
 import { reportStrings } from '../../../constants/strings/report';
 import { colors, palettes, practicePalettes, spacing } from '../../../constants/theme';
+import { useLayoutMode } from '../../../hooks/useLayoutMode';
 import { ALL_KANJI } from '../../../lib/kanji/kanjiData';
 import {
   countFlowers,
@@ -30,12 +31,25 @@ interface TotalProps {
   color?: string;
 }
 
+/** Screen width in points. */
+const MIN_LARGE_TOTALS_WIDTH = 900;
+
 function Total({ label, value, suffix, color }: TotalProps): ReactElement {
+  const { width } = useLayoutMode();
   return (
-    <View accessible aria-label={`${formatLabel(label)} ${value} ${suffix}`} style={styles.total}>
+    <View
+      accessible
+      role="img"
+      aria-label={`${formatLabel(label)} ${value} ${suffix}`}
+      style={styles.total}
+    >
       <CaptionedLabel label={label} size="small" />
       <AppText color={colors.textMuted}>
-        <AppText size="heading" font="bold" color={color}>
+        <AppText
+          size={width >= MIN_LARGE_TOTALS_WIDTH ? 'display' : 'heading'}
+          font="bold"
+          color={color}
+        >
           {value}
         </AppText>
         {` ${suffix}`}
@@ -46,11 +60,15 @@ function Total({ label, value, suffix, color }: TotalProps): ReactElement {
 
 /** Flowers, checks, and the count of kanji that passed each step. */
 export function SummaryCards({ progress }: SummaryCardsProps): ReactElement {
+  const { width } = useLayoutMode();
   const records = listProgressRecords(progress);
   return (
     <View style={styles.column}>
       <Card style={styles.totals}>
-        <FlowerMark size={64} fillColor={palettes.brand.tint} />
+        <FlowerMark
+          size={width >= MIN_LARGE_TOTALS_WIDTH ? 104 : 56}
+          fillColor={palettes.brand.tint}
+        />
         <Total
           label={reportStrings.flowers}
           value={countFlowers(progress)}
@@ -85,7 +103,13 @@ export function SummaryCards({ progress }: SummaryCardsProps): ReactElement {
 
 const styles = StyleSheet.create({
   column: { flexGrow: 1, gap: spacing.md },
-  totals: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  total: { flexGrow: 1, flexShrink: 1 },
+  totals: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-around',
+    gap: spacing.md,
+  },
+  total: { flexShrink: 1 },
   steps: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.md },
 });
