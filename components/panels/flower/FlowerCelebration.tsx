@@ -11,7 +11,7 @@ import { type LayoutMode, useLayoutMode } from '../../../hooks/useLayoutMode';
 import { ALL_KANJI } from '../../../lib/kanji/kanjiData';
 import { countFlowers } from '../../../lib/progress/progressRules';
 import type { InkStroke } from '../../../types/ink';
-import { Button } from '../../ui/Button';
+import { Button, type ButtonProps } from '../../ui/Button';
 import { FallingPetals } from './FallingPetals';
 import { FlowerDrawing } from './FlowerDrawing';
 import { FlowerMessage } from './FlowerMessage';
@@ -22,6 +22,8 @@ interface FlowerCelebrationProps {
   strokes: readonly InkStroke[];
   /** Called by the button, by Android's back button, or after a timeout. */
   onClose: () => void;
+  /** Names where `onClose` leads. Defaults to List. */
+  closeButton?: Pick<ButtonProps, 'label' | 'icon'>;
 }
 
 const VARIANTS = {
@@ -30,7 +32,7 @@ const VARIANTS = {
 };
 const MAX_FLOWER_SIZE = 560;
 /** Room for the message, the button and the margins, at the largest font scale. */
-const RESERVED_LENGTH = 340;
+const RESERVED_LENGTH = 360;
 
 function getFlowerSize({ width, height }: LayoutMode, isRow: boolean): number {
   const [mainLength, crossLength] = isRow ? [width - spacing.xxxl * 3, height] : [height, width];
@@ -42,6 +44,7 @@ export function FlowerCelebration({
   kanjiId,
   strokes,
   onClose,
+  closeButton = { label: shellStrings.backToList, icon: 'grid' },
 }: FlowerCelebrationProps): ReactElement {
   const { playHaptic } = useAppContext();
   const flowerCount = useAppStore((state) => countFlowers(state.progress));
@@ -91,8 +94,8 @@ export function FlowerCelebration({
           <View style={styles.details}>
             <FlowerMessage kanjiId={kanjiId} flowerCount={flowerCount} isComplete={isComplete} />
             <Button
-              label={shellStrings.backToList}
-              icon="grid"
+              label={closeButton.label}
+              icon={closeButton.icon}
               size="large"
               palette={palettes.brand}
               onPress={onClose}

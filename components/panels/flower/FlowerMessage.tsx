@@ -21,7 +21,8 @@ export function FlowerMessage({
   flowerCount,
   isComplete,
 }: FlowerMessageProps): ReactElement {
-  const { isShort } = useLayoutMode();
+  const { isShort, isNarrow } = useLayoutMode();
+  const isCompact = isShort && isNarrow;
   const title = isComplete ? flowerStrings.completeTitle : flowerStrings.title;
   const message = isComplete ? flowerStrings.completeMessage : flowerStrings.formatMessage(kanjiId);
 
@@ -34,15 +35,16 @@ export function FlowerMessage({
       <CaptionedLabel
         label={title}
         layout="centred"
-        size={isShort ? 'heading' : 'display'}
+        size={isCompact ? 'heading' : 'display'}
         color={palettes.brand.accent}
         isHeading
       />
-      <AppText size={isShort ? 'body' : 'subtitle'} isCentred>
+      <AppText size={isCompact ? 'body' : 'subtitle'} isCentred>
         {message}
       </AppText>
       <View
         accessible
+        role="img"
         aria-label={flowerStrings.formatCount(flowerCount, ALL_KANJI.length)}
         style={styles.counter}
       >

@@ -1,0 +1,1 @@
+export { HowToWritePanel as default } from '../components/panels/howToWrite/HowToWritePanel';
