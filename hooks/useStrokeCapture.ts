@@ -26,6 +26,7 @@ export interface StrokeCallbacks {
 interface StrokeCaptureOptions extends StrokeCallbacks {
   /** Side of the square, in points. */
   size: number;
+  isEnabled: boolean;
   testID: string;
 }
 
@@ -109,6 +110,7 @@ function createPanGesture(
 /** Records strokes on the UI thread. Only a stroke's start and end reach the JS thread. */
 export function useStrokeCapture({
   size,
+  isEnabled,
   testID,
   ...callbacks
 }: StrokeCaptureOptions): StrokeCapture {
@@ -119,8 +121,10 @@ export function useStrokeCapture({
 
   const gesture = useMemo(() => {
     const values = { contacts, pendingStrokes, pressure };
-    return createPanGesture(values, GRID_SIZE / size, handleReport).withTestId(testID);
-  }, [size, testID, contacts, pendingStrokes, pressure, handleReport]);
+    return createPanGesture(values, GRID_SIZE / size, handleReport)
+      .enabled(isEnabled)
+      .withTestId(testID);
+  }, [size, isEnabled, testID, contacts, pendingStrokes, pressure, handleReport]);
 
   return { gesture, contacts, pendingStrokes };
 }

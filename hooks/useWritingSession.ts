@@ -27,8 +27,15 @@ interface WritingActions {
 export interface WritingSession extends WritingState, WritingActions {
   kanji: Kanji;
   step: Step;
+  /** True while a final verdict shows: the ink cannot be edited. */
+  isLocked: boolean;
   /** Grades the ink, records the attempt, plays the haptic and shows the verdict. */
   checkInk: () => Verdict;
+}
+
+interface WritingSessionOptions {
+  /** Allows one Check for each kanji. */
+  isVerdictFinal?: boolean;
 }
 
 /** Calls `onChange` during the render in which `value` changes, so that no stale frame commits. */
@@ -41,7 +48,11 @@ function useChangeDuringRender<Value>(value: Value, onChange: () => void): void 
 }
 
 /** The ink and verdict of one square. They reset when `kanji` or `step` changes. */
-export function useWritingSession(kanji: Kanji, step: Step): WritingSession {
+export function useWritingSession(
+  kanji: Kanji,
+  step: Step,
+  { isVerdictFinal = false }: WritingSessionOptions = {},
+): WritingSession {
   const { store, playHaptic } = useAppContext();
   const settings = useAppStore((state) => state.settings);
   const hasProgress = useAppStore((state) => Object.keys(state.progress).length > 0);
@@ -78,5 +89,8 @@ export function useWritingSession(kanji: Kanji, step: Step): WritingSession {
     return verdict;
   }
 
-  return { ...state, ...actions, kanji, step, checkInk };
+  const isLocked = isVerdictFinal && state.verdict !== null;
+  // A stroke can begin before Check and end after it.
+  const addStroke = isLocked ? () => {} : actions.addStroke;
+  return { ...state, ...actions, kanji, step, isLocked, addStroke, checkInk };
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
 
-import { colors, palettes } from '../../../constants/theme';
+import { colors } from '../../../constants/theme';
 import type { AttemptResult } from '../../../types/grading';
 import { FittedText } from '../../ui/FittedText';
+import { ResultIcon } from '../ResultIcon';
 import type { VerdictSummary } from './verdictText';
 
 const SCALES = {
@@ -30,17 +30,7 @@ export function VerdictHeading({
   const scale = SCALES[size];
   return (
     <View style={[styles.row, { gap: scale.markSize / 4 }]}>
-      <Svg
-        width={scale.markSize}
-        height={scale.markSize}
-        viewBox="0 0 24 24"
-        fill="none"
-        stroke={palettes[result].accent}
-        strokeWidth={3.6}
-        strokeLinecap="round"
-      >
-        {result === 'pass' ? <Circle cx={12} cy={12} r={10} /> : <Path d="M4 4L20 20M20 4L4 20" />}
-      </Svg>
+      <ResultIcon result={result} size={scale.markSize} />
       <View style={styles.text}>
         <FittedText role="heading" size={scale.title} font="bold">
           {title}

@@ -18,7 +18,7 @@ interface VerdictMarkProps {
 const MARK_BOX_SIZE = 100;
 
 /** The ○ starts at the bottom and runs clockwise, as a teacher draws it. */
-const MARKS = {
+export const VERDICT_MARKS = {
   pass: {
     path: 'M49 97C23 97 3 77 3 51C3 24 24 3 51 3C77 3 97 23 97 49C97 76 76 97 49 97',
     strokeWidth: 3.2,
@@ -45,7 +45,7 @@ export function VerdictMark({ result, rect, size }: VerdictMarkProps): ReactElem
   return (
     <Group transform={transform}>
       <Path
-        {...MARKS[result]}
+        {...VERDICT_MARKS[result]}
         end={drawnFraction}
         style="stroke"
         strokeCap="round"

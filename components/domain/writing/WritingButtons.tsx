@@ -31,7 +31,7 @@ const COMPACT_HEIGHTS = { icon: 24, text: 33 };
 const MAIN_BUTTON_FLEX = 1.35;
 
 function getTools(session: WritingSession, hasShowOrder: boolean): ButtonAction[] {
-  const disabled = session.strokes.length === 0;
+  const disabled = session.strokes.length === 0 || session.isLocked;
   const isOrderPlaying = session.playback !== null && !session.playback.error;
   const { undo, clear, showOrder, stopPlayback } = practiceStrings;
   const editTools: ButtonAction[] = [

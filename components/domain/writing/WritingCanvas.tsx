@@ -23,6 +23,8 @@ interface WritingCanvasProps extends StrokeCallbacks {
   children?: ReactNode;
   /** Skia elements over the finished ink, in 109-box units. */
   foreground?: ReactNode;
+  /** With false, touches draw nothing. */
+  isEnabled?: boolean;
   accessibilityLabel?: string;
   /** Identifies both the view and its gesture. */
   testID?: string;
@@ -35,6 +37,7 @@ export function WritingCanvas({
   errors,
   children,
   foreground,
+  isEnabled = true,
   accessibilityLabel = practiceStrings.formatSquareLabel(strokes.length),
   testID = 'writing-square',
   onStrokeEnd,
@@ -44,6 +47,7 @@ export function WritingCanvas({
   const { gesture, ...liveInk } = useStrokeCapture({
     ...callbacks,
     size,
+    isEnabled,
     testID,
     onStrokeEnd: (stroke) => {
       setReceivedStrokeTime(stroke[0].t);

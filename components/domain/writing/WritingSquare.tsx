@@ -34,6 +34,7 @@ export function WritingSquare({ session, size, onTouchChange }: WritingSquarePro
         size={size}
         strokes={strokes}
         errors={verdict?.errors}
+        isEnabled={!session.isLocked}
         onStrokeStart={session.startStroke}
         onStrokeEnd={session.addStroke}
         onStrokeCancel={session.cancelStroke}
