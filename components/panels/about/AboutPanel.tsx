@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import appConfig from '../../../app.json';
 import { aboutStrings } from '../../../constants/strings/about';
-import { settingsStrings } from '../../../constants/strings/settings';
 import { shellStrings } from '../../../constants/strings/shell';
 import { colors, palettes, spacing } from '../../../constants/theme';
 import { FlowerMark } from '../../domain/FlowerMark';
@@ -21,7 +20,7 @@ import { LinkRow } from './LinkRow';
 
 export function AboutPanel(): ReactElement {
   return (
-    <StackScreen title={settingsStrings.about}>
+    <StackScreen title={aboutStrings.title}>
       <ScrollColumn>
         <AppIdentity />
         <PrivacySection />

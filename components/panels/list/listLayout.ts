@@ -7,7 +7,7 @@ const SIDE_HEADER_WIDTH = 296;
 const MIN_SIDE_GRID_WIDTH = 260;
 /** The narrowest screens that hold each header variant, at font scale 1. */
 const MIN_WIDE_WIDTH = 940;
-const MIN_MEDIUM_WIDTH = 740;
+const MIN_MEDIUM_WIDTH = 730;
 const MIN_TABLET_GRID_WIDTH = 600;
 
 const PHONE_GRID = { targetTileSize: 78, tileGap: spacing.sm, indexMargin: spacing.sm };

@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { resetStrings, settingsStrings } from '../../../constants/strings/settings';
 import { shellStrings } from '../../../constants/strings/shell';
-import { palettes, radii, spacing } from '../../../constants/theme';
+import { palettes, spacing } from '../../../constants/theme';
 import { useAppContext } from '../../../hooks/AppProvider';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { countFlowers } from '../../../lib/progress/progressRules';
@@ -54,8 +54,8 @@ export function ResetDialog({ onClose }: { onClose: () => void }): ReactElement 
       {status === 'done' ? (
         // Fills the hold button's space, so that Close does not move under the finger.
         <View style={styles.doneBanner}>
-          <FlowerMark size={36} />
-          <CaptionedLabel label={resetStrings.freshStart} color={palettes.pass.accent} />
+          <FlowerMark size={44} fillColor={palettes.brand.tint} />
+          <CaptionedLabel label={resetStrings.freshStart} color={palettes.brand.accent} />
         </View>
       ) : (
         <HoldButton
@@ -82,7 +82,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    borderRadius: radii.lg,
-    backgroundColor: palettes.pass.tint,
   },
 });
