@@ -46,7 +46,12 @@ export function FlowerCounter({ flowerCount, isCompact }: FlowerCounterProps): R
         <View style={styles.textRow}>
           <CaptionedLabel label={listStrings.counter} size={labelSize} />
           <View style={styles.fraction}>
-            <AppText size={countSize} font="bold" color={palettes.brand.accent}>
+            <AppText
+              size={countSize}
+              font="bold"
+              allowFontScaling={!isCompact}
+              color={palettes.brand.accent}
+            >
               {flowerCount}
             </AppText>
             <AppText size={labelSize} color={colors.textMuted}>

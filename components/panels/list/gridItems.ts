@@ -12,7 +12,7 @@ export interface HeaderItem {
 }
 
 export interface RowItem {
-  /** Items of one type have one height, which makes FlashList's estimates exact. */
+  /** Items of one type have one height, from which FlashList estimates the unmeasured ones. */
   type: 'row' | 'radicalRow';
   key: string;
   kanjiList: Kanji[];

@@ -10,7 +10,7 @@ const MIN_WIDE_WIDTH = 940;
 const MIN_MEDIUM_WIDTH = 730;
 const MIN_TABLET_GRID_WIDTH = 600;
 
-const PHONE_GRID = { targetTileSize: 78, tileGap: spacing.sm, indexMargin: spacing.sm };
+const PHONE_GRID = { targetTileSize: 77, tileGap: spacing.sm, indexMargin: spacing.sm };
 const TABLET_GRID = { targetTileSize: 106, tileGap: spacing.md, indexMargin: spacing.xl };
 
 /** All lengths are in points. */
