@@ -11,6 +11,8 @@ type SampledStroke = Pick<Stroke, 'points' | 'displayEnding'>;
 type StrokeSize = { width: number; startInset: number; endInset: number };
 
 const UNIT_SIZE: StrokeSize = { width: 1, startInset: 0, endInset: 0 };
+/** KanjiVG's hooks are short for this width, so they are drawn a little longer. */
+const TIP_INSETS = { hook: -0.8, sweep: 0 };
 
 /** `points` stand in for the path, which is many times slower to measure. */
 function approximateNibSamples(
@@ -38,7 +40,7 @@ function fitSizes(strokes: SampledStroke[]): StrokeSize[] {
       endInset:
         displayEnding === 'stop'
           ? fitInset(points[points.length - 1], [...samples].reverse(), otherStrokes)
-          : 0,
+          : TIP_INSETS[displayEnding],
     };
   });
 }
