@@ -1,5 +1,3 @@
-import { svgPathProperties } from 'svg-path-properties';
-
 import { GRID_SIZE } from '../../constants/grid';
 import { colors, palettes } from '../../constants/theme';
 import {
@@ -8,11 +6,10 @@ import {
   NUMBER_FONT_SCALE,
   NUMBER_RADIUS,
 } from '../../lib/ink/annotations';
-import { getCentreLine } from '../../lib/ink/centreLine';
-import { getNibOutline, type NibSample } from '../../lib/ink/nibOutline';
-import { getNibSamples } from '../../lib/ink/widthProfile';
+import { getNibOutline } from '../../lib/ink/nibOutline';
 import type { Kanji } from '../../types/kanji';
 import type { Stroke } from '../../types/stroke';
+import { sampleModelStroke } from './sampleModelStroke';
 import type { SheetPainter } from './sheetPainter';
 
 export interface SheetKind {
@@ -30,10 +27,6 @@ const ENDING_COLORS: Record<Stroke['ending'], string> = {
   sweep: palettes.pass.accent,
   none: '#B4B1AA',
 };
-
-export function sampleModelStroke(stroke: Stroke): NibSample[] {
-  return getNibSamples(getCentreLine(new svgPathProperties(stroke.path), stroke), stroke);
-}
 
 function drawEndingsCell(painter: SheetPainter, { id, strokes }: Kanji): void {
   for (const stroke of strokes) {
