@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { traceStroke } from '../../dev/handwriting/traceKanji';
 import { getBoundingBox, resamplePolyline } from '../../lib/geometry/polyline';

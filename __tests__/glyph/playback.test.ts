@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getNibOutline, getPartialNibOutline } from '../../lib/ink/nibOutline';
 import { getPlaybackTimeline, getWrittenFraction } from '../../lib/ink/playbackTimeline';

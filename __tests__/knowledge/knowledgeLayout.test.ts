@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MIN_TARGET_SIZE } from '../../constants/theme';
 import { getStripLayout } from '../../lib/ink/stripLayout';
