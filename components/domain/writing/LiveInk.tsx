@@ -8,7 +8,7 @@ import type { StrokeCapture } from '../../../hooks/useStrokeCapture';
 import { INK_WIDTH } from '../../../lib/ink/inkOutline';
 import { getLiveSamples } from '../../../lib/ink/strokeCapture';
 
-interface LiveInkProps extends Omit<StrokeCapture, 'gesture'> {
+interface InkHandoffProps extends Pick<StrokeCapture, 'pendingStrokes'> {
   /** Touch-down time of the newest stroke that React has received. */
   receivedStrokeTime: number;
 }
@@ -17,8 +17,7 @@ interface LiveInkProps extends Omit<StrokeCapture, 'gesture'> {
 export function LiveInk({
   contacts,
   pendingStrokes,
-  receivedStrokeTime,
-}: LiveInkProps): ReactElement {
+}: Omit<StrokeCapture, 'gesture'>): ReactElement {
   const path = useDerivedValue(() => {
     const builder = Skia.PathBuilder.Make();
     [...pendingStrokes.get(), getLiveSamples(contacts.get())].forEach((samples) => {
@@ -27,13 +26,6 @@ export function LiveInk({
     });
     return builder.build();
   });
-
-  // This effect follows the Skia commit that adds the stroke's outline, so no frame lacks both.
-  useEffect(() => {
-    scheduleOnUI(() => {
-      pendingStrokes.set(pendingStrokes.get().filter(([{ t }]) => t > receivedStrokeTime));
-    });
-  }, [pendingStrokes, receivedStrokeTime]);
 
   return (
     <Path
@@ -45,4 +37,17 @@ export function LiveInk({
       color={colors.ink}
     />
   );
+}
+
+/**
+ * Removes finished strokes from the live ink. Render it in the canvas of their outlines: its
+ * effect then follows the Skia commit that draws them, so no frame lacks a stroke.
+ */
+export function InkHandoff({ pendingStrokes, receivedStrokeTime }: InkHandoffProps): null {
+  useEffect(() => {
+    scheduleOnUI(() => {
+      pendingStrokes.set(pendingStrokes.get().filter(([{ t }]) => t > receivedStrokeTime));
+    });
+  }, [pendingStrokes, receivedStrokeTime]);
+  return null;
 }

@@ -10,7 +10,7 @@ import type { InkStroke } from '../../../types/ink';
 import { GlyphCanvas } from '../glyph/GlyphCanvas';
 import { GridGuides } from '../glyph/GridGuides';
 import { InkGlyph } from '../glyph/InkGlyph';
-import { LiveInk } from './LiveInk';
+import { InkHandoff, LiveInk } from './LiveInk';
 
 interface WritingCanvasProps extends StrokeCallbacks {
   /** Side of the square, in points. */
@@ -23,6 +23,8 @@ interface WritingCanvasProps extends StrokeCallbacks {
   children?: ReactNode;
   /** Skia elements over the finished ink, in 109-box units. */
   foreground?: ReactNode;
+  /** Animated Skia elements over `foreground`, in 109-box units. */
+  animations?: ReactNode;
   /** With false, touches draw nothing. */
   isEnabled?: boolean;
   accessibilityLabel?: string;
@@ -37,6 +39,7 @@ export function WritingCanvas({
   errors,
   children,
   foreground,
+  animations,
   isEnabled = true,
   accessibilityLabel = practiceStrings.formatSquareLabel(strokes.length),
   testID = 'writing-square',
@@ -44,7 +47,7 @@ export function WritingCanvas({
   ...callbacks
 }: WritingCanvasProps): ReactElement {
   const [receivedStrokeTime, setReceivedStrokeTime] = useState(-Infinity);
-  const { gesture, ...liveInk } = useStrokeCapture({
+  const { gesture, contacts, pendingStrokes } = useStrokeCapture({
     ...callbacks,
     size,
     isEnabled,
@@ -70,8 +73,15 @@ export function WritingCanvas({
             {children}
             <InkGlyph strokes={strokes} errors={errors} />
             {foreground}
-            <LiveInk {...liveInk} receivedStrokeTime={receivedStrokeTime} />
+            <InkHandoff pendingStrokes={pendingStrokes} receivedStrokeTime={receivedStrokeTime} />
           </GlyphCanvas>
+          {/* Skia redraws a whole canvas for each frame, so what moves has a canvas of its own. */}
+          <View style={StyleSheet.absoluteFill}>
+            <GlyphCanvas size={size}>
+              {animations}
+              <LiveInk contacts={contacts} pendingStrokes={pendingStrokes} />
+            </GlyphCanvas>
+          </View>
         </View>
         <View style={styles.border} />
       </View>

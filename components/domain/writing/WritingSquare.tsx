@@ -16,10 +16,11 @@ interface WritingSquareProps extends Pick<StrokeCallbacks, 'onTouchChange'> {
   session: WritingSession;
   /** Side of the square, in points. */
   size: number;
+  testID?: string;
 }
 
 /** The square of a session: the step's model, the ink, playback and the verdict. */
-export function WritingSquare({ session, size, onTouchChange }: WritingSquareProps): ReactElement {
+export function WritingSquare({ session, size, ...canvasProps }: WritingSquareProps): ReactElement {
   const { kanji, step, strokes, verdict, playback } = session;
   const marking = useMemo(
     () => verdict && { verdict, ...getVerdictLayout({ kanji, strokes, verdict, size }) },
@@ -31,6 +32,7 @@ export function WritingSquare({ session, size, onTouchChange }: WritingSquarePro
   return (
     <>
       <WritingCanvas
+        {...canvasProps}
         size={size}
         strokes={strokes}
         errors={verdict?.errors}
@@ -38,10 +40,9 @@ export function WritingSquare({ session, size, onTouchChange }: WritingSquarePro
         onStrokeStart={session.startStroke}
         onStrokeEnd={session.addStroke}
         onStrokeCancel={session.cancelStroke}
-        onTouchChange={onTouchChange}
-        foreground={
+        foreground={hasOrderMarks && <StrokeArrows {...orderMarks} />}
+        animations={
           <>
-            {hasOrderMarks && <StrokeArrows {...orderMarks} />}
             {marking && (
               <VerdictMark result={marking.verdict.result} rect={marking.mark} size={size} />
             )}
