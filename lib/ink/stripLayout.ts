@@ -19,7 +19,7 @@ export interface StripLayout {
 /** Height of the number under a cell. */
 export const STRIP_LABEL_HEIGHT = 20;
 const CELL_GAP = 4;
-const DEFAULT_MAX_CELL_SIZE = 64;
+const DEFAULT_MAX_CELL_SIZE = 58;
 
 export function getStripLayout({
   strokeCount,

@@ -15,7 +15,7 @@ const RIGHT_SWEEP_TAPER_LENGTH = 10;
 /** Distance from a right sweep's path to its upper edge, as a multiple of the nominal width. */
 const UPPER_EDGE_OFFSET = 0.45;
 
-function mix(from: number, to: number, ratio: number): number {
+function interpolateWidth(from: number, to: number, ratio: number): number {
   return from + (to - from) * ratio;
 }
 
@@ -26,7 +26,7 @@ function getProximity(distance: number, range: number): number {
 
 /** The pen presses as it lands, and then lightens. */
 function getBodyWidth(distance: number): number {
-  return mix(0.92, 1.05, getProximity(distance, PRESS_LENGTH) ** 2);
+  return interpolateWidth(0.92, 1.05, getProximity(distance, PRESS_LENGTH) ** 2);
 }
 
 /** Returns the length of the straight run at the end of a centre line. */
@@ -49,21 +49,29 @@ function createWidthProfile(
   switch (form) {
     case 'line':
       return (distance) =>
-        mix(getBodyWidth(distance), 1.02, getEndProximity(distance, PRESS_LENGTH) ** 2);
+        interpolateWidth(
+          getBodyWidth(distance),
+          1.02,
+          getEndProximity(distance, PRESS_LENGTH) ** 2,
+        );
     case 'dot':
-      return (distance) => mix(0.8, 1.28, distance / length);
+      return (distance) => interpolateWidth(0.8, 1.28, distance / length);
     case 'hook': {
       const range = Math.min(
         MAX_HOOK_TAPER_LENGTH,
         Math.max(MIN_HOOK_TAPER_LENGTH, getFinalRunLength(centreLine)),
       );
       return (distance) =>
-        mix(getBodyWidth(distance), TIP_WIDTH, getEndProximity(distance, range) ** 1.3);
+        interpolateWidth(
+          getBodyWidth(distance),
+          TIP_WIDTH,
+          getEndProximity(distance, range) ** 1.3,
+        );
     }
     case 'sweep':
       // The nib is broadest across a left sweep, which 0.94 offsets.
       return (distance) =>
-        mix(
+        interpolateWidth(
           0.94 * getBodyWidth(distance),
           TIP_WIDTH,
           getEndProximity(distance, SWEEP_TAPER_LENGTH) ** 2,
@@ -71,8 +79,12 @@ function createWidthProfile(
     case 'rightSweep': {
       const range = Math.min(RIGHT_SWEEP_TAPER_LENGTH, length / 3);
       return (distance) => {
-        const swollenWidth = mix(0.75, 1.5, Math.min(1, distance / (length - range)) ** 1.4);
-        return mix(swollenWidth, TIP_WIDTH, getEndProximity(distance, range) ** 1.1);
+        const swollenWidth = interpolateWidth(
+          0.75,
+          1.5,
+          Math.min(1, distance / (length - range)) ** 1.4,
+        );
+        return interpolateWidth(swollenWidth, TIP_WIDTH, getEndProximity(distance, range) ** 1.1);
       };
     }
   }

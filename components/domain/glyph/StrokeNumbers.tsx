@@ -47,7 +47,7 @@ export function StrokeNumbers({
               color={isNext ? colors.textOnAccent : colors.modelAnnotation}
               allowFontScaling={false}
               // Digits sit below the middle of this font's line box.
-              style={{ fontSize, lineHeight: 1.25 * fontSize, marginBottom: 0.14 * fontSize }}
+              style={{ fontSize, lineHeight: 1.25 * fontSize, marginBottom: 0.1 * fontSize }}
             >
               {index}
             </AppText>

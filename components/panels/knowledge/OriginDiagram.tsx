@@ -44,7 +44,7 @@ function ComponentTile({
           />
         ))}
       </GlyphThumbnail>
-      <AppText size="small" font="bold" color={ROLE_COLORS[role]}>
+      <AppText size="small" font="bold" color={ROLE_COLORS[role]} isCentred>
         {label}
       </AppText>
       <AppText size="caption" color={colors.textMuted}>
@@ -87,8 +87,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     rowGap: spacing.sm,
   },
-  components: { flexDirection: 'row', gap: spacing.xxs },
-  tile: { alignItems: 'center' },
+  components: { flexShrink: 1, flexDirection: 'row', gap: spacing.xxs },
+  tile: { flexShrink: 1, minWidth: TILE_SIZE, alignItems: 'center' },
   plus: { height: TILE_SIZE, justifyContent: 'center' },
   text: { flexGrow: 1, flexBasis: 210 },
 });
