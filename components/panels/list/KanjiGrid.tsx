@@ -15,6 +15,9 @@ import { useScrollAnchor } from './useScrollAnchor';
 import { useScrollToNewFlower } from './useScrollToNewFlower';
 import { useSectionNavigation } from './useSectionNavigation';
 
+/** Points drawn beyond each edge of the list. A sort change renders these rows too. */
+const DRAW_DISTANCE = 150;
+
 const getItemKey = (item: GridItem): string => item.key;
 const getItemType = (item: GridItem): string => item.type;
 
@@ -64,6 +67,7 @@ export function KanjiGrid({
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
+        drawDistance={DRAW_DISTANCE}
         stickyHeaderIndices={navigation.headerIndices}
         maintainVisibleContentPosition={{ disabled: true }}
         onScroll={() => {

@@ -13,27 +13,22 @@ import { ChoiceRow } from './ChoiceRow';
 import { ResetDialog } from './ResetDialog';
 import { SwitchRow } from './SwitchRow';
 
-interface SectionProps {
-  settings: Settings;
-  onChange: (changes: Partial<Settings>) => void;
+function useChangeSettings(): (changes: Partial<Settings>) => void {
+  const { playHaptic } = useAppContext();
+  const updateSettings = useAppStore((state) => state.updateSettings);
+  return (changes) => {
+    playHaptic('select');
+    updateSettings(changes);
+  };
 }
 
 export function SettingsPanel(): ReactElement {
-  const { playHaptic } = useAppContext();
-  const settings = useAppStore((state) => state.settings);
-  const updateSettings = useAppStore((state) => state.updateSettings);
   const [isResetDialogOpen, setIsResetDialogOpen] = useState(false);
-
-  function changeSettings(changes: Partial<Settings>): void {
-    playHaptic('select');
-    updateSettings(changes);
-  }
-
   return (
     <>
       <ScrollColumn>
-        <GradingSection settings={settings} onChange={changeSettings} />
-        <UsabilitySection settings={settings} onChange={changeSettings} />
+        <GradingSection />
+        <UsabilitySection />
         <AdultSection onPressReset={() => setIsResetDialogOpen(true)} />
       </ScrollColumn>
       {isResetDialogOpen && <ResetDialog onClose={() => setIsResetDialogOpen(false)} />}
@@ -41,7 +36,11 @@ export function SettingsPanel(): ReactElement {
   );
 }
 
-function GradingSection({ settings, onChange }: SectionProps): ReactElement {
+function GradingSection(): ReactElement {
+  const strictness = useAppStore((state) => state.settings.strictness);
+  const endingCheck = useAppStore((state) => state.settings.endingCheck);
+  const overshootCheck = useAppStore((state) => state.settings.overshootCheck);
+  const changeSettings = useChangeSettings();
   return (
     <CardSection
       title={settingsStrings.sections.grading}
@@ -51,44 +50,46 @@ function GradingSection({ settings, onChange }: SectionProps): ReactElement {
         icon="speedometer-outline"
         palette={palettes.purple}
         label={settingsStrings.strictness}
-        description={settingsStrings.strictnessDescriptions[settings.strictness]}
+        description={settingsStrings.strictnessDescriptions[strictness]}
         values={STRICTNESS_LEVELS}
         valueLabels={settingsStrings.strictnessLevels}
-        selectedValue={settings.strictness}
-        onSelect={(strictness) => onChange({ strictness })}
+        selectedValue={strictness}
+        onSelect={(value) => changeSettings({ strictness: value })}
       />
       <SwitchRow
         icon="brush-outline"
         palette={palettes.teal}
         label={settingsStrings.endingCheck}
         description={settingsStrings.endingCheckDescription}
-        isOn={settings.endingCheck}
-        onChange={(endingCheck) => onChange({ endingCheck })}
+        isOn={endingCheck}
+        onChange={(value) => changeSettings({ endingCheck: value })}
       />
       <SwitchRow
         icon="scan-outline"
         palette={palettes.blue}
         label={settingsStrings.overshootCheck}
         description={settingsStrings.overshootCheckDescription}
-        isOn={settings.overshootCheck}
-        onChange={(overshootCheck) => onChange({ overshootCheck })}
+        isOn={overshootCheck}
+        onChange={(value) => changeSettings({ overshootCheck: value })}
       />
     </CardSection>
   );
 }
 
-function UsabilitySection({ settings, onChange }: SectionProps): ReactElement {
+function UsabilitySection(): ReactElement {
+  const hand = useAppStore((state) => state.settings.hand);
+  const changeSettings = useChangeSettings();
   return (
     <CardSection title={settingsStrings.sections.usability}>
       <ChoiceRow
-        icon={`hand-${settings.hand}-outline`}
+        icon={`hand-${hand}-outline`}
         palette={palettes.amber}
         label={settingsStrings.hand}
         description={settingsStrings.handDescription}
         values={WRITING_HANDS}
         valueLabels={settingsStrings.hands}
-        selectedValue={settings.hand}
-        onSelect={(hand) => onChange({ hand })}
+        selectedValue={hand}
+        onSelect={(value) => changeSettings({ hand: value })}
       />
       <ButtonRow
         icon="help-circle-outline"
