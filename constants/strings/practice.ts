@@ -39,7 +39,7 @@ export const coachingStrings = {
     sweep: 'さいごに すうっと はらう',
   },
   formatNextStroke: (index: number, endingName: string): string => `${index}画目・${endingName}`,
-  hintTitle: '1画もどして 書き直そう',
+  hintTitles: { rewrite: '1画もどして 書き直そう', remove: '1画もどそう' },
   finished: { title: 'さいごまで書けたね', message: '「答え合わせ」をおしてみよう' },
   recall: { title: '書き順を思い出そう', message: 'まよったら「書き順」を見てね' },
   memory: { title: '四角に入る漢字を書こう', message: 'マスいっぱいに 大きく書いてね' },
@@ -58,7 +58,7 @@ export const verdictStrings = {
   failTitle: 'いっしょに直そう',
   passSummary: '書き順も形も ばっちり',
   flowerEarned: '全部のステップに合格！',
-  tooSmallSummary: 'もっと大きく書こう',
+  tooSmallSummary: 'お手本と くらべてみよう',
   noCorrectStrokeSummary: 'お手本をよく見てみよう',
   formatRemainingSteps: (count: number): string => `あと${count}ステップで花まる`,
   formatCorrectCount: (total: number, correct: number): string =>

@@ -37,6 +37,8 @@ const GAP_STEP = 12;
 const COVERED_POINT_COST = 14;
 /** Likewise, for a bubble that is nearer to another wrong stroke than to its own. */
 const AMBIGUITY_COST = 48;
+/** Covering the anchor counts as covering this many ink points. */
+const ANCHOR_WEIGHT = 5;
 const DIRECTION_COUNT = 12;
 /** Starts at the top, so that a tie puts the bubble above its anchor, clear of the hand. */
 const DIRECTIONS = Array.from({ length: DIRECTION_COUNT }, (_, index) => {
@@ -67,7 +69,8 @@ function listPositions(request: BubbleRequest, gap: number, squareSize: number):
 function getCost({ rect, anchor }: BubblePosition, area: SearchArea): number {
   const leaderLength = getDistanceToRect(anchor, rect);
   const isAmbiguous = area.countOtherStrokePoints(rect, leaderLength) > 0;
-  const coveredCount = area.countInkPoints(rect, area.clearance);
+  const coveredCount =
+    area.countInkPoints(rect, area.clearance) + (leaderLength < area.clearance ? ANCHOR_WEIGHT : 0);
   return leaderLength + (isAmbiguous ? AMBIGUITY_COST : 0) + COVERED_POINT_COST * coveredCount;
 }
 

@@ -43,7 +43,7 @@ const PASS_MARK_SIZE = 0.92;
 const FAIL_MARK_SIZE = 0.18;
 const FAIL_MARK_MARGIN = 0.025;
 /** In units. */
-const INK_POINT_SPACING = 4;
+const INK_POINT_SPACING = 3;
 /** Strokes often share an end point, so an anchor lies this many units along its own stroke. */
 const ANCHOR_INSET = 4;
 

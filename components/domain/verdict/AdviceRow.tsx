@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, type Palette, radii, spacing } from '../../../constants/theme';
+import { useFontScale } from '../../../hooks/useFontScale';
 import type { Label } from '../../../types/label';
 import { AppText } from '../../ui/AppText';
 import { FittedText } from '../../ui/FittedText';
@@ -31,7 +32,8 @@ const MIN_FULL_HEIGHT = 80;
 /** One thing to correct. Pressing it plays the correct writing on the square. */
 export function AdviceRow({ advice, height }: AdviceRowProps): ReactElement {
   const { badge, title, message, palette, isPlaying } = advice;
-  const isCompact = height !== undefined && height < MIN_FULL_HEIGHT;
+  const fontScale = useFontScale();
+  const isCompact = height !== undefined && height < MIN_FULL_HEIGHT * fontScale;
   const borderColor = isPlaying ? palette.accent : palette.tint;
   return (
     <PressableSurface

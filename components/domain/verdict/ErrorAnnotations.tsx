@@ -1,4 +1,4 @@
-import { DashPathEffect, Group, Line, RoundedRect } from '@shopify/react-native-skia';
+import { Group, Line } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 
 import { GRID_SIZE } from '../../../constants/grid';
@@ -8,6 +8,7 @@ import type { Bubble } from '../../../lib/layout/verdictLayout';
 import type { Verdict } from '../../../types/grading';
 import type { Kanji } from '../../../types/kanji';
 import { MissingStrokeOutline } from '../glyph/MissingStrokeOutline';
+import { TracingModel } from '../writing/TracingModel';
 
 interface ErrorAnnotationsProps {
   kanji: Kanji;
@@ -17,8 +18,6 @@ interface ErrorAnnotationsProps {
   size: number;
 }
 
-/** The area that a character of the expected size fills, in units. */
-const SIZE_GUIDE = { x: 13, y: 13, width: GRID_SIZE - 26, height: GRID_SIZE - 26, r: 4 };
 /** In points. */
 const LEADER_WIDTH = 1.5;
 
@@ -41,11 +40,7 @@ export function ErrorAnnotations({
             transform={modelToInk}
           />
         ))}
-      {errors.some(({ kind }) => kind === 'tooSmall') && (
-        <RoundedRect {...SIZE_GUIDE} style="stroke" strokeWidth={0.5} color={color} opacity={0.5}>
-          <DashPathEffect intervals={[2, 2]} />
-        </RoundedRect>
-      )}
+      {errors.some(({ kind }) => kind === 'tooSmall') && <TracingModel strokes={kanji.strokes} />}
       <Group transform={[{ scale: GRID_SIZE / size }]}>
         {bubbles.map(({ anchor, rect }, index) => (
           <Line

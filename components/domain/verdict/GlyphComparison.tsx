@@ -6,8 +6,8 @@ import { colors, palettes, spacing } from '../../../constants/theme';
 import type { WritingSession } from '../../../hooks/useWritingSession';
 import type { Size } from '../../../lib/layout/rect';
 import { FittedText } from '../../ui/FittedText';
-import { getInkPath, getModelPath } from '../glyph/glyphPaths';
-import { GlyphThumbnail, ThumbnailStroke } from '../writing/GlyphThumbnail';
+import { getInkPath } from '../glyph/glyphPaths';
+import { GlyphThumbnail, ThumbnailModel, ThumbnailStroke } from '../writing/GlyphThumbnail';
 
 /** `width` and `height` are the space that the pair must fit, in points. */
 interface GlyphComparisonProps extends Size {
@@ -34,9 +34,7 @@ export function GlyphComparison({ session, width, height }: GlyphComparisonProps
       color={isWrong(index + 1) ? palettes.fail.accent : colors.ink}
     />
   ));
-  const model = kanji.strokes.map((stroke) => (
-    <ThumbnailStroke key={stroke.index} outline={getModelPath(stroke)} color={colors.text} />
-  ));
+  const model = <ThumbnailModel strokes={kanji.strokes} color={colors.text} />;
 
   return (
     <View

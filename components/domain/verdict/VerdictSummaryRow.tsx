@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '../../../hooks/useFontScale';
 import type { WritingSession } from '../../../hooks/useWritingSession';
 import type { Size } from '../../../lib/layout/rect';
 import { GlyphComparison } from './GlyphComparison';
@@ -23,7 +24,9 @@ export function VerdictSummaryRow({
   width,
   height,
 }: VerdictSummaryRowProps): ReactElement {
-  const isRegular = width >= MIN_REGULAR_SIZE.width && height >= MIN_REGULAR_SIZE.height;
+  const fontScale = useFontScale();
+  const isRegular =
+    width >= MIN_REGULAR_SIZE.width && height >= MIN_REGULAR_SIZE.height * fontScale;
   const size = isRegular ? 'regular' : 'compact';
   return (
     <View style={[styles.row, { height }]}>

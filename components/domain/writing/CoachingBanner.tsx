@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, type Palette, radii, spacing } from '../../../constants/theme';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { FittedText } from '../../ui/FittedText';
 import { Icon, type IconName } from '../../ui/Icon';
 
@@ -20,7 +21,7 @@ interface CoachingBannerProps extends CoachingMessage {
 
 /** The first row whose `minHeight` the banner meets applies. */
 const SCALES = [
-  { minHeight: 120, padding: spacing.md, title: 'title', message: 'body', lineCount: 2 },
+  { minHeight: 120, padding: spacing.md, title: 'subtitle', message: 'body', lineCount: 2 },
   { minHeight: 80, padding: 10, title: 'subtitle', message: 'body', lineCount: 2 },
   { minHeight: 54, padding: 6, title: 'label', message: 'small', lineCount: 1 },
 ] as const;
@@ -35,7 +36,8 @@ export function CoachingBanner({
   picture,
   height,
 }: CoachingBannerProps): ReactElement {
-  const scale = SCALES.find(({ minHeight }) => height >= minHeight) ?? MIN_SCALE;
+  const fontScale = useFontScale();
+  const scale = SCALES.find(({ minHeight }) => height >= minHeight * fontScale) ?? MIN_SCALE;
   const pictureSize = height - 2 * scale.padding;
   const circleSize = Math.min(MAX_ICON_CIRCLE_SIZE, pictureSize - spacing.sm);
 

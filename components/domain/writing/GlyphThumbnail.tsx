@@ -5,12 +5,19 @@ import Svg, { Path } from 'react-native-svg';
 
 import { GRID_SIZE } from '../../../constants/grid';
 import { colors, radii } from '../../../constants/theme';
+import type { Stroke } from '../../../types/stroke';
+import { getModelPath } from '../glyph/glyphPaths';
 
 interface GlyphThumbnailProps {
   /** Side of the square, in points. */
   size: number;
   /** `ThumbnailStroke` elements. */
   children: ReactNode;
+}
+
+interface ThumbnailModelProps {
+  strokes: readonly Stroke[];
+  color: string;
 }
 
 interface ThumbnailStrokeProps {
@@ -26,6 +33,19 @@ export const ThumbnailStroke = memo(function ThumbnailStroke({
   color,
 }: ThumbnailStrokeProps): ReactElement {
   return <Path d={outline.toSVGString()} fill={color} />;
+});
+
+export const ThumbnailModel = memo(function ThumbnailModel({
+  strokes,
+  color,
+}: ThumbnailModelProps): ReactElement {
+  return (
+    <>
+      {strokes.map((stroke) => (
+        <ThumbnailStroke key={stroke.index} outline={getModelPath(stroke)} color={color} />
+      ))}
+    </>
+  );
 });
 
 /** A small static character. It is SVG, because a new Skia canvas waits for a GPU surface. */

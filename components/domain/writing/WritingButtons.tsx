@@ -23,8 +23,8 @@ interface WritingButtonsProps {
 
 /** The verdict's action is disabled for this long, so that a double tap on Check misses it. */
 const DOUBLE_TAP_TIMEOUT_MS = 500;
-/** The narrowest button with its icon beside the text, in points. */
-const MIN_REGULAR_WIDTH = 132;
+/** In a regular button, the widths of the icon with padding and of the unscaled text. */
+const REGULAR_WIDTHS = { icon: 56, text: 76 };
 /** In a compact button, the heights of the icon with padding and of the unscaled text. */
 const COMPACT_HEIGHTS = { icon: 24, text: 33 };
 /** Width of the main button relative to the others in a shared row. */
@@ -68,7 +68,8 @@ export function WritingButtons({
   const gap = Math.min(layout.gap, 10);
   const hasTwoRows = height >= 2 * MIN_TARGET_SIZE + gap;
   const toolWidth = (width + gap) / (tools.length + (hasTwoRows ? 0 : MAIN_BUTTON_FLEX)) - gap;
-  const size = toolWidth >= MIN_REGULAR_WIDTH ? 'regular' : 'compact';
+  const size =
+    toolWidth >= REGULAR_WIDTHS.icon + REGULAR_WIDTHS.text * fontScale ? 'regular' : 'compact';
   const rowHeight = hasTwoRows ? (height - gap) / 2 : height;
   const hasIcons =
     size === 'regular' || rowHeight >= COMPACT_HEIGHTS.icon + COMPACT_HEIGHTS.text * fontScale;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { practiceStrings } from '../../../constants/strings/practice';
 import { colors, spacing, textSizes } from '../../../constants/theme';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { selectHeaderReadings } from '../../../lib/kanji/selectHeaderReadings';
 import type { Size } from '../../../lib/layout/rect';
 import type { Kanji } from '../../../types/kanji';
@@ -23,7 +24,8 @@ export function KanjiSummary({ kanji, width, height }: KanjiSummaryProps): React
   const glyphSize = Math.round(GLYPH_HEIGHT_FRACTION * height);
   const readingSize = height >= MIN_LARGE_HEIGHT ? 'title' : 'label';
   const textWidth = width - glyphSize - spacing.md;
-  const readings = selectHeaderReadings(kanji, textWidth / textSizes[readingSize].fontSize);
+  const characterWidth = textSizes[readingSize].fontSize * useFontScale();
+  const readings = selectHeaderReadings(kanji, textWidth / characterWidth);
 
   return (
     <View accessible role="heading" style={styles.row}>

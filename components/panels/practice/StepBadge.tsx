@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, practicePalettes, radii } from '../../../constants/theme';
+import { useFontScale } from '../../../hooks/useFontScale';
 import type { PracticeView } from '../../../types/practice';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
@@ -11,6 +12,9 @@ interface StepBadgeProps {
   isPassed: boolean;
   isSelected: boolean;
 }
+
+/** Half the width of a caption such as "Step 1", with a gap, in points. */
+const CAPTION_HALF_WIDTH = 20;
 
 /** The disc before a segment's label: the step's number, a check once passed, or a book. */
 export function StepBadge({ view, isPassed, isSelected }: StepBadgeProps): ReactElement {
@@ -32,8 +36,9 @@ export function StepBadge({ view, isPassed, isSelected }: StepBadgeProps): React
 
 /** Marks a passed step where the segment has no room for a `StepBadge`. */
 export function CornerCheck({ color }: { color: string }): ReactElement {
+  const marginLeft = CAPTION_HALF_WIDTH * useFontScale();
   return (
-    <View style={styles.corner}>
+    <View style={[styles.corner, { marginLeft }]}>
       <Icon name="checkmark-circle" size={14} color={color} />
     </View>
   );
@@ -49,5 +54,5 @@ const styles = StyleSheet.create({
   },
   // Digits sit below the middle of this font's line box.
   digit: { marginBottom: 2 },
-  corner: { position: 'absolute', top: '54%', left: '50%', marginLeft: 21 },
+  corner: { position: 'absolute', top: '54%', left: '50%' },
 });

@@ -4,6 +4,7 @@ import { practiceStrings } from '../../../constants/strings/practice';
 import { practicePalettes } from '../../../constants/theme';
 import { useAppContext } from '../../../hooks/AppProvider';
 import { useAppStore } from '../../../hooks/useAppStore';
+import { useFontScale } from '../../../hooks/useFontScale';
 import type { Size } from '../../../lib/layout/rect';
 import { isStepPassed } from '../../../lib/progress/progressRules';
 import { type PracticeView, STEPS } from '../../../types/practice';
@@ -14,10 +15,11 @@ import { CornerCheck, StepBadge } from './StepBadge';
 const VIEWS: PracticeView[] = [...STEPS, 'knowledge'];
 /** In points. A narrower switcher marks a passed step in the corner of its segment. */
 const MIN_WIDTH_WITH_BADGES = 540;
-const MIN_REGULAR_SIZE = { width: 350, height: 54 };
+const MIN_REGULAR_SIZE = { width: 320, height: 54 };
 
 export function StepSwitcher({ size: { width, height } }: { size: Size }): ReactElement {
   const { playHaptic } = useAppContext();
+  const fontScale = useFontScale();
   const selectedView = useAppStore((state) => state.practiceView);
   const setPracticeView = useAppStore((state) => state.setPracticeView);
   const progress = useAppStore((state) => state.progress[state.currentKanjiId]);
@@ -47,7 +49,7 @@ export function StepSwitcher({ size: { width, height } }: { size: Size }): React
         setPracticeView(view);
       }}
       accessibilityLabel={practiceStrings.switcherLabel}
-      isCompact={width < MIN_REGULAR_SIZE.width || height < MIN_REGULAR_SIZE.height}
+      isCompact={width < MIN_REGULAR_SIZE.width * fontScale || height < MIN_REGULAR_SIZE.height}
       style={{ height }}
     />
   );

@@ -2,10 +2,30 @@ import { coachingStrings } from '../../../constants/strings/practice';
 import { colors, palettes, practicePalettes } from '../../../constants/theme';
 import { describeError } from '../../../lib/grading/describeError';
 import type { GradingError } from '../../../types/grading';
+import type { Stroke } from '../../../types/stroke';
 import { getModelPath } from '../../domain/glyph/glyphPaths';
 import type { CoachingMessage } from '../../domain/writing/CoachingBanner';
 import type { CoachingState } from '../../domain/writing/getCoachingMessage';
-import { GlyphThumbnail, ThumbnailStroke } from '../../domain/writing/GlyphThumbnail';
+import {
+  GlyphThumbnail,
+  ThumbnailModel,
+  ThumbnailStroke,
+} from '../../domain/writing/GlyphThumbnail';
+
+function createStrokePicture(
+  strokes: readonly Stroke[],
+  emphasizedStroke: Stroke,
+  color: string,
+): CoachingMessage['picture'] {
+  return function renderPicture(size) {
+    return (
+      <GlyphThumbnail size={size}>
+        <ThumbnailModel strokes={strokes} color={colors.modelPending} />
+        <ThumbnailStroke outline={getModelPath(emphasizedStroke)} color={color} />
+      </GlyphThumbnail>
+    );
+  };
+}
 
 /** Returns Step 1's hint on a stroke that Check would reject, else its next stroke, if any. */
 export function getTracingMessage(
@@ -15,8 +35,16 @@ export function getTracingMessage(
   if (step !== 1 || notice || playback) return undefined;
 
   if (latestError) {
-    const message = describeError(latestError);
-    return { title: coachingStrings.hintTitle, message, palette: palettes.amber, picture: 'bulb' };
+    const expectedStroke = kanji.strokes[strokes.length - 1];
+    const palette = palettes.amber;
+    return {
+      title: coachingStrings.hintTitles[expectedStroke ? 'rewrite' : 'remove'],
+      message: describeError(latestError),
+      palette,
+      picture: expectedStroke
+        ? createStrokePicture(kanji.strokes, expectedStroke, palette.accent)
+        : 'arrow-undo',
+    };
   }
 
   const nextStroke = kanji.strokes[strokes.length];
@@ -27,17 +55,6 @@ export function getTracingMessage(
     title: coachingStrings.formatNextStroke(index, coachingStrings.endingNames[displayEnding]),
     message: coachingStrings.endingAdvice[displayEnding],
     palette,
-    picture: (size) => (
-      <GlyphThumbnail size={size}>
-        {kanji.strokes.map((stroke) => (
-          <ThumbnailStroke
-            key={stroke.index}
-            outline={getModelPath(stroke)}
-            color={colors.modelPending}
-          />
-        ))}
-        <ThumbnailStroke outline={getModelPath(nextStroke)} color={palette.accent} />
-      </GlyphThumbnail>
-    ),
+    picture: createStrokePicture(kanji.strokes, nextStroke, palette.accent),
   };
 }
