@@ -1,8 +1,8 @@
 import type { AffineTransform } from './geometry';
 import type { InkStroke } from './ink';
-import type { Kanji } from './kanji';
 import type { Step } from './practice';
 import type { GradingSettings } from './settings';
+import type { ModelStroke } from './stroke';
 
 export const ERROR_KINDS = [
   'order',
@@ -20,9 +20,12 @@ export type ErrorDetail =
   // shape
   | 'displaced'
   | 'tooShort'
+  | 'slanted'
   | 'zigzag'
   | 'cornerExpected'
+  | 'cornerUnexpected'
   | 'crossingExpected'
+  | 'contactExpected'
   // ending
   | 'stopExpected'
   | 'hookExpected'
@@ -30,9 +33,10 @@ export type ErrorDetail =
   | 'hookUnexpected'
   // overshoot
   | 'pastJunction'
-  // missing: written as one with the previous model stroke
-  | 'joined'
-  // extra: the second half of one model stroke
+  // missing: written as one with a neighbouring stroke
+  | 'joinedToPrevious'
+  | 'joinedToNext'
+  // extra: part of a model stroke that was written as two
   | 'split';
 
 export type AttemptResult = 'pass' | 'fail';
@@ -52,10 +56,12 @@ export interface GradingError extends StrokeError {
 }
 
 export interface GradingInput {
-  kanji: Pick<Kanji, 'strokes'>;
+  kanji: { strokes: ModelStroke[] };
   strokes: InkStroke[];
   step: Step;
   settings: GradingSettings;
+  /** More strokes may follow: a skipped stroke is an `order` error, and size is not checked. */
+  isInProgress?: boolean;
 }
 
 export interface Verdict {

@@ -1,8 +1,7 @@
 import { getPointAtLength, getPolylineLength } from '../../lib/geometry/polyline';
 import type { Point } from '../../types/geometry';
 import type { InkSample, InkStroke } from '../../types/ink';
-import type { Kanji } from '../../types/kanji';
-import type { Ending, Stroke } from '../../types/stroke';
+import type { Ending, ModelStroke } from '../../types/stroke';
 import { createRandomSource, type RandomSource } from './random';
 
 export interface TraceOptions {
@@ -64,7 +63,7 @@ function addDrift(points: Point[], maxDistance: number, getRandom: RandomSource)
 
 /** Returns timed samples of a hand that follows one model stroke. */
 export function traceStroke(
-  stroke: Pick<Stroke, 'points' | 'displayEnding'>,
+  stroke: Pick<ModelStroke, 'points' | 'displayEnding'>,
   traceOptions: TraceOptions = {},
 ): InkStroke {
   const options = { ...DEFAULT_OPTIONS, ending: stroke.displayEnding, ...traceOptions };
@@ -93,7 +92,10 @@ export function traceStroke(
 }
 
 /** Returns a correct, naturally timed tracing. Equal options give equal samples. */
-export function traceKanji(kanji: Pick<Kanji, 'strokes'>, options: TraceOptions = {}): InkStroke[] {
+export function traceKanji(
+  kanji: { strokes: ModelStroke[] },
+  options: TraceOptions = {},
+): InkStroke[] {
   const { seed = DEFAULT_OPTIONS.seed } = options;
   let { startTimeMs = DEFAULT_OPTIONS.startTimeMs } = options;
   return kanji.strokes.map((stroke) => {

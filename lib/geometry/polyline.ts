@@ -57,6 +57,22 @@ export function getPointAtLength(points: readonly Point[], arcLength: number): P
   return points[points.length - 1];
 }
 
+/** Returns the part of a polyline between two arc lengths. */
+export function slicePolyline(
+  points: readonly Point[],
+  fromLength: number,
+  toLength: number,
+): Point[] {
+  const slice = [getPointAtLength(points, fromLength)];
+  let arcLength = 0;
+  for (let index = 1; index < points.length - 1; index++) {
+    arcLength += getDistance(points[index - 1], points[index]);
+    if (arcLength > fromLength && arcLength < toLength) slice.push(points[index]);
+  }
+  slice.push(getPointAtLength(points, toLength));
+  return slice;
+}
+
 /** Returns `pointCount` points at equal arc length, both ends included. */
 export function resamplePolyline(points: readonly Point[], pointCount: number): Point[] {
   const spacing = getPolylineLength(points) / (pointCount - 1);

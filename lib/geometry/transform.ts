@@ -10,6 +10,11 @@ export function transformPoints(points: readonly Point[], transform: AffineTrans
   return points.map((point) => transformPoint(point, transform));
 }
 
+/** Returns the factor by which lengths change on average. The transform must not mirror. */
+export function getScale({ a, b, c, d }: AffineTransform): number {
+  return Math.sqrt(a * d - b * c);
+}
+
 /** The transform's determinant must not be 0. */
 export function invertTransform({ a, b, c, d, e, f }: AffineTransform): AffineTransform {
   const determinant = a * d - b * c;

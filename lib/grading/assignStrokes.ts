@@ -1,47 +1,65 @@
 import { munkres } from 'munkres';
 
 import { getDistance } from '../geometry/polyline';
+import { getDotProduct } from '../geometry/vector';
 import type { Signature } from './signature';
+import { ALIGNMENT_THRESHOLDS } from './thresholds';
 
-/** A written stroke and its model stroke. Indices are 0-based. */
-export interface StrokePair {
-  inkIndex: number;
-  modelIndex: number;
-  isReversed: boolean;
+interface Comparison {
+  /** RMS distance between corresponding points, in the direction that fits better. */
+  distance: number;
+  /** The same after moving both centroids to the origin. */
+  centredDistance: number;
   cost: number;
+  isReversed: boolean;
 }
 
-function compareSignatures(
-  ink: Signature,
-  model: Signature,
-): Pick<StrokePair, 'isReversed' | 'cost'> {
-  const pointCount = ink.offsets.length;
-  let forwardProduct = 0;
-  let reverseProduct = 0;
+/** A written stroke and its model stroke. Indices are 0-based. */
+export interface StrokePair extends Comparison {
+  inkIndex: number;
+  modelIndex: number;
+}
+
+/** Uses |a − b|² = |a|² + |b|² − 2a·b, so that both directions cost one dot product each. */
+export function compareSignatures(ink: Signature, model: Signature): Comparison {
+  const pointCount = ink.points.length;
+  let forwardSum = 0;
+  let reverseSum = 0;
   for (let index = 0; index < pointCount; index++) {
-    const { x, y } = ink.offsets[index];
-    const forward = model.offsets[index];
-    const reverse = model.offsets[pointCount - 1 - index];
-    forwardProduct += x * forward.x + y * forward.y;
-    reverseProduct += x * reverse.x + y * reverse.y;
+    const { x, y } = ink.points[index];
+    const forward = model.points[index];
+    const reverse = model.points[pointCount - 1 - index];
+    forwardSum += x * forward.x + y * forward.y;
+    reverseSum += x * reverse.x + y * reverse.y;
   }
-  const covariance = Math.max(forwardProduct, reverseProduct) / pointCount;
+  const isReversed =
+    (reverseSum - forwardSum) / pointCount >
+    ALIGNMENT_THRESHOLDS.minReversalGain * Math.sqrt(ink.variance * model.variance);
+  const covariance =
+    (isReversed ? reverseSum : forwardSum) / pointCount -
+    getDotProduct(ink.centroid, model.centroid);
   const centredSquare = Math.max(ink.variance + model.variance - 2 * covariance, 0);
   const offset = getDistance(ink.centroid, model.centroid);
-  const distance = Math.sqrt(centredSquare + offset * offset) + Math.sqrt(centredSquare);
-  return { isReversed: reverseProduct > forwardProduct, cost: distance * distance };
+  const distance = Math.sqrt(centredSquare + offset * offset);
+  const centredDistance = Math.sqrt(centredSquare);
+  // Form counts twice, because writers vary a stroke's position more than its form.
+  const dissimilarity = distance + centredDistance;
+  return { distance, centredDistance, cost: dissimilarity * dissimilarity, isReversed };
 }
 
 /** Returns the pairs of minimum total cost, in written order. */
 export function assignStrokes(ink: Signature[], model: Signature[]): StrokePair[] {
-  const comparisons = ink.map((inkStroke) =>
-    model.map((modelStroke) => compareSignatures(inkStroke, modelStroke)),
+  const costs = ink.map((inkStroke) =>
+    model.map((modelStroke) => compareSignatures(inkStroke, modelStroke).cost),
   );
-  return munkres(comparisons.map((row) => row.map(({ cost }) => cost)))
+  if (ink.length === model.length) {
+    costs.forEach((row, index) => (row[index] *= ALIGNMENT_THRESHOLDS.inOrderDiscount));
+  }
+  return munkres(costs)
     .map(([inkIndex, modelIndex]) => ({
       inkIndex,
       modelIndex,
-      ...comparisons[inkIndex][modelIndex],
+      ...compareSignatures(ink[inkIndex], model[modelIndex]),
     }))
     .sort((first, second) => first.inkIndex - second.inkIndex);
 }

@@ -1,25 +1,15 @@
 import type { InkStroke } from '../../types/ink';
 import type { Ending } from '../../types/stroke';
-import {
-  findEarlierIndex,
-  getDistance,
-  getPolylineLength,
-  getTurnAngle,
-  thinPolyline,
-} from '../geometry/polyline';
-import { ENDING_THRESHOLDS } from './thresholds';
+import { findClearHook } from './findHook';
+import { measureEnding } from './measureEnding';
+import { isTap, prepareStroke } from './prepareInk';
 
-/** Returns how a written stroke ended, independent of any model. `stroke` must not be empty. */
+/** Returns how a written stroke ended, independent of any model. */
 export function classifyEnding(stroke: InkStroke): Ending {
-  const { finalFraction, minClearHookLength, minHookAngle, minSweepSpeedRatio, dwellRadius } =
-    ENDING_THRESHOLDS;
-  const lastIndex = stroke.length - 1;
-  const liftOff = stroke[lastIndex];
-  const cornerIndex = findEarlierIndex(stroke, lastIndex, minClearHookLength);
-  const approach = stroke[findEarlierIndex(stroke, cornerIndex, 12)];
-  if (Math.abs(getTurnAngle(approach, stroke[cornerIndex], liftOff)) > minHookAngle) return 'hook';
-  const length = getPolylineLength(thinPolyline(stroke, dwellRadius));
-  const tailStart = stroke[findEarlierIndex(stroke, lastIndex, finalFraction * length)];
-  const finalSpeed = getDistance(tailStart, liftOff) / (liftOff.t - tailStart.t);
-  return finalSpeed >= (minSweepSpeedRatio * length) / (liftOff.t - stroke[0].t) ? 'sweep' : 'stop';
+  if (isTap(stroke)) return 'stop';
+  const { isStop, isSweep } = measureEnding(prepareStroke(stroke));
+  // A turn that comes to rest is the corner of a box, not a hook.
+  if (isStop && !isSweep) return 'stop';
+  if (findClearHook(stroke)) return 'hook';
+  return isSweep ? 'sweep' : 'stop';
 }

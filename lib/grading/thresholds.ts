@@ -1,28 +1,173 @@
-import type { Strictness } from '../../types/settings';
+// Lengths are in units of the 109 box and angles in degrees. docs/grading.md explains the rules.
 
-// Lengths are in units of the 109 box, angles in degrees.
+import type { Strictness } from '../../types/settings';
 
 export interface Tolerances {
   meanDistance: number;
   endpointDistance: number;
   overshoot: number;
+  /** Rotation of the line from a stroke's start to its end. */
+  slantAngle: number;
+  /** From memory, limits of the fit of a single stroke: a factor and a distance. */
+  maxEnlargement: number;
+  maxShift: number;
 }
 
 export const TOLERANCES: Record<Strictness, Tolerances> = {
-  easy: { meanDistance: 14, endpointDistance: 18, overshoot: 6 },
-  normal: { meanDistance: 10, endpointDistance: 13, overshoot: 4 },
-  hard: { meanDistance: 7, endpointDistance: 9, overshoot: 3 },
+  easy: {
+    meanDistance: 14,
+    endpointDistance: 18,
+    overshoot: 6,
+    slantAngle: 60,
+    maxEnlargement: 1.5,
+    maxShift: 4,
+  },
+  normal: {
+    meanDistance: 10,
+    endpointDistance: 13,
+    overshoot: 4,
+    slantAngle: 50,
+    maxEnlargement: 1.5,
+    maxShift: 4,
+  },
+  hard: {
+    meanDistance: 7,
+    endpointDistance: 9,
+    overshoot: 3,
+    slantAngle: 40,
+    maxEnlargement: 1,
+    maxShift: 0,
+  },
 };
 
-/** Minimum longer side of a character, as a fraction of the grid. */
-export const MIN_SIZE_RATIO = 0.4;
+export const INK_THRESHOLDS = {
+  /** Minimum longer side of a character, as a fraction of the grid. */
+  minSizeRatio: 0.4,
+  /** Movement below this distance is tremor or sensor noise. */
+  noiseRadius: 1.6,
+  /** Maximum deviation of the simplified path from the samples. */
+  simplifyTolerance: 0.8,
+};
+
+export const ALIGNMENT_THRESHOLDS = {
+  /** Variance added to ink and model, so that a lone dot does not determine the scale. */
+  scalePrior: 10,
+  /** Ridge weight that pulls a fit toward its prior, as a variance. */
+  regularization: 40,
+  /** Maximum factor between the scale of one axis and the overall scale. */
+  maxStretch: 1.3,
+  /** Maximum tangent of rotation or shear. */
+  maxShear: 0.25,
+  /** Ink is taken for the beginning of the character unless another match costs this much less. */
+  minCostGain: 25,
+  /** A residual is an outlier beyond this minimum plus a multiple of the median residual. */
+  minOutlierResidual: 1,
+  sizeOutlierFactor: 3,
+  distanceOutlierFactor: 3,
+  /** Standard deviation and floor of the Gaussian that weights the strokes in a local fit. */
+  neighbourRadius: 15,
+  minNeighbourWeight: 0.02,
+  /** Cost factor of a pair in the model's order, which decides a close call for the writer. */
+  inOrderDiscount: 0.8,
+  /** A stroke is reversed when its correlation with the model is this much higher in reverse. */
+  minReversalGain: 0.5,
+  /** An out-of-sequence pair above this RMS distance is one missing and one extra stroke. */
+  maxPairDistance: 25,
+  /** Two strokes are joined when that reduces the mean distance to this fraction. */
+  maxJoinedDistanceRatio: 0.8,
+};
+
+export const SHAPE_THRESHOLDS = {
+  /** Minimum length of a stroke, as a fraction of the model's. */
+  minLengthRatio: 0.25,
+  /** A model stroke that is shorter than this, and steeper than a bar, is a dot. */
+  maxDotLength: 18,
+  maxBarAngle: 15,
+  /** A bend that deviates less than this from a straight line does not count as turning. */
+  bendTolerance: 2.5,
+  /** A turn within this distance of an end is the pen landing or leaving. */
+  maxSerifLength: 6,
+  /** Maximum total turning beyond the model's. */
+  maxExcessTurning: 150,
+  /** A corner lies at least this far from the chord, the line through the stroke's ends. */
+  minCornerDepth: 6,
+  /** The same as a fraction of the chord. A written stroke may bow more than the model does. */
+  minModelCornerRatio: 0.2,
+  minWrittenCornerRatio: 0.3,
+  /** A stroke lacks another's corner when it has less than this fraction of its depth. */
+  minCornerRetention: 0.3,
+  /** A hook of this length is also a corner of the character's form. */
+  minCornerHookLength: 15,
+  /** Slant toward an absent hook's tip that cuts its corner: a fraction of the tip's, and an angle. */
+  minTipSlantRatio: 0.6,
+  minTipSlantAngle: 5,
+  /** Minimum length on each side of a stroke that must be crossed. */
+  minCrossingArm: 1,
+  /** Maximum distance between a stroke's start and the stroke that it starts from. */
+  maxStartGap: 22,
+};
+
+export const OVERSHOOT_THRESHOLDS = {
+  /** Margin of `Stroke.boundary` around the bounding box. */
+  boundaryMargin: 4,
+  /** From memory the margin grows with the character's typical deviation, within these bounds. */
+  marginPerDeviation: 3,
+  minMemoryMargin: 2,
+  maxMemoryMargin: 16,
+  /** Length by which a hook may exceed the model's. */
+  hookMargin: 12,
+  /** A written corner may be open by this much. */
+  maxCornerGap: 6,
+  /** Part of a stroke, from one end, in which a crossing belongs to that end. */
+  endFraction: 0.7,
+  /** A protrusion counts up to this multiple of its clearance from the other stroke. */
+  maxObliqueFactor: 1.5,
+};
+
+/** How the data builder finds the junctions and crossings of a model. */
+export const CONTACT_THRESHOLDS = {
+  /** An end stops at a stroke that lies up to this far ahead of it. */
+  maxGap: 8,
+  /** An end stops at a stroke that it passes by less than this. */
+  maxProtrusion: 4,
+  /** Two strokes clearly cross when all four arms are at least this long. */
+  minClearArm: 8,
+  /** A junction within this distance of the other stroke's end is a corner. */
+  cornerRadius: 4,
+  /** Protrusion that the width of the other stroke's ink covers. */
+  inkAllowance: 1.5,
+  /** Either stroke of a corner may stick out, and most of all the verticals of a box. */
+  cornerAllowance: 4.5,
+  verticalCornerAllowance: 6,
+};
 
 export const ENDING_THRESHOLDS = {
+  /** Part of the duration (stop) or length (sweep) over which the final speed is measured. */
   finalFraction: 0.15,
   maxStopSpeedRatio: 0.4,
   minSweepSpeedRatio: 0.6,
+  /** Over a shorter length, the final speed measures only the drag of lifting the pen. */
+  minSweepWindow: 6,
+  /** A shorter written stroke has too few samples to show that it slows down. */
+  minStopLength: 18,
   minDwellMs: 80,
-  dwellRadius: 1.6,
-  minHookAngle: 60,
-  minClearHookLength: 4,
+  /** Maximum movement of a finger as it lifts. */
+  slipRadius: 3,
+  /** The lift-off event follows the last movement by up to this long without any dwell. */
+  liftOffLatencyMs: 35,
+};
+
+export const HOOK_THRESHOLDS = {
+  minAngle: 60,
+  /** Minimum length of a hook where the model has one. At a stop it must exceed tremor and slip. */
+  minFlickedLength: 1.2,
+  minStoppedLength: 3,
+  /** Length range of a hook where the model has none. A shorter one is a slip. */
+  minUnexpectedLength: 4.5,
+  maxUnexpectedLength: 16,
+  /** A hook closes a box when its tip is this close to the end of another stroke. */
+  maxClosingGap: 6,
+  /** The direction before a hook is measured between these distances from its rounded corner. */
+  approachStart: 12,
+  approachEnd: 3,
 };

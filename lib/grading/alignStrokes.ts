@@ -1,0 +1,89 @@
+import type { AffineTransform, Point } from '../../types/geometry';
+import { getDistance } from '../geometry/polyline';
+import { getScale, IDENTITY_TRANSFORM } from '../geometry/transform';
+import { compareSignatures, type StrokePair } from './assignStrokes';
+import { fitTransform, measureMoments } from './fitTransform';
+import { matchAnywhere, matchFrom, type Match } from './matchStrokes';
+import { createSignatures, transformSignature, type Signatures } from './signature';
+import { ALIGNMENT_THRESHOLDS } from './thresholds';
+
+export interface Alignment extends Match {
+  isFromMemory: boolean;
+  /** Median RMS distance of the strokes from the fitted model, in model units. 0 for a tracing. */
+  typicalDeviation: number;
+  /** Fits the neighbourhood of one model stroke to the ink. */
+  fitLocally: (modelIndex: number) => AffineTransform;
+}
+
+export function getMedian(values: number[]): number {
+  const sorted = values.slice().sort((first, second) => first - second);
+  return sorted[Math.floor((sorted.length - 1) / 2)];
+}
+
+/** A stroke far off the writer's typical residual must not pull the model toward itself. */
+function getInlierWeights(residuals: number[], outlierFactor: number): number[] {
+  const limit = ALIGNMENT_THRESHOLDS.minOutlierResidual + outlierFactor * getMedian(residuals);
+  return residuals.map((residual) => 1 / (1 + (residual / limit) ** 4));
+}
+
+/** Needs no fit, so it exposes an overlong stroke even where there are only three strokes. */
+function getSizeResiduals({ ink, model }: Signatures, pairs: StrokePair[]): number[] {
+  const inkSizes = pairs.map(({ inkIndex }) => Math.sqrt(ink[inkIndex].variance));
+  const modelSizes = pairs.map(({ modelIndex }) => Math.sqrt(model[modelIndex].variance));
+  const scale = getMedian(inkSizes.map((size, index) => size / modelSizes[index]));
+  return inkSizes.map((size, index) => Math.abs(size - scale * modelSizes[index]));
+}
+
+function getDistances({ ink, model }: Signatures, { pairs, modelToInk }: Match): number[] {
+  return pairs.map(
+    ({ inkIndex, modelIndex }) =>
+      compareSignatures(ink[inkIndex], transformSignature(model[modelIndex], modelToInk)).distance,
+  );
+}
+
+/** Assigns strokes that were traced over the model. The model stays where it is drawn. */
+export function alignTracing(inkPaths: Point[][], modelPaths: Point[][]): Alignment {
+  return {
+    pairs: matchFrom(createSignatures(inkPaths, modelPaths), IDENTITY_TRANSFORM).pairs,
+    modelToInk: IDENTITY_TRANSFORM,
+    isFromMemory: false,
+    typicalDeviation: 0,
+    fitLocally: () => IDENTITY_TRANSFORM,
+  };
+}
+
+/** Assigns strokes that were written from memory, and fits the model to them. */
+export function alignFreehand(inkPaths: Point[][], modelPaths: Point[][]): Alignment {
+  const { sizeOutlierFactor, distanceOutlierFactor, neighbourRadius, minNeighbourWeight } =
+    ALIGNMENT_THRESHOLDS;
+  const signatures = createSignatures(inkPaths, modelPaths);
+  const { pairs, modelToInk: prior } = matchAnywhere(signatures);
+  const moments = pairs.map((pair) => measureMoments(signatures, pair));
+  const sizeWeights = getInlierWeights(getSizeResiduals(signatures, pairs), sizeOutlierFactor);
+  const modelToInk = fitTransform(moments, sizeWeights, prior);
+
+  const distances = getDistances(signatures, { pairs, modelToInk });
+  const inlierWeights = getInlierWeights(distances, distanceOutlierFactor);
+  const centroids = pairs.map(({ modelIndex }) => signatures.model[modelIndex].centroid);
+  const fitLocally = (modelIndex: number): AffineTransform => {
+    const centre = signatures.model[modelIndex].centroid;
+    const weights = centroids.map((centroid, index) => {
+      const distance = getDistance(centre, centroid) / neighbourRadius;
+      return inlierWeights[index] * (minNeighbourWeight + Math.exp(-0.5 * distance * distance));
+    });
+    return fitTransform(moments, weights, modelToInk);
+  };
+  const typicalDeviation = getMedian(distances) / getScale(modelToInk);
+  return { pairs, modelToInk, isFromMemory: true, typicalDeviation, fitLocally };
+}
+
+/** The assignment pairs up whatever is left over, such as a stray line and a forgotten stroke. */
+export function isPlausiblePair(
+  { inkIndex, modelIndex, distance }: StrokePair,
+  { modelToInk }: Alignment,
+): boolean {
+  return (
+    inkIndex === modelIndex ||
+    distance <= ALIGNMENT_THRESHOLDS.maxPairDistance * getScale(modelToInk)
+  );
+}

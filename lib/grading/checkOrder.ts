@@ -1,0 +1,53 @@
+import type { GradingError } from '../../types/grading';
+import type { StrokePair } from './assignStrokes';
+
+/** For each value, returns the length of the longest increasing subsequence that ends with it. */
+function getRunLengths(values: number[]): number[] {
+  const lengths: number[] = [];
+  for (const value of values) {
+    lengths.push(
+      1 +
+        lengths.reduce(
+          (max, length, index) => (values[index] < value && length > max ? length : max),
+          0,
+        ),
+    );
+  }
+  return lengths;
+}
+
+/**
+ * Returns the pairs that are out of sequence. A stroke written too early or too late shifts the
+ * strokes in between; those lie on every longest increasing subsequence, and are not marked.
+ */
+export function findMisorderedPairs(pairs: StrokePair[]): StrokePair[] {
+  const sequence = pairs.map(({ modelIndex }) => modelIndex);
+  const sorted = sequence.slice().sort((first, second) => first - second);
+  if (sequence.every((modelIndex, rank) => modelIndex === sorted[rank])) return [];
+
+  const lengthsTo = getRunLengths(sequence);
+  const lengthsFrom = getRunLengths(sequence.map((modelIndex) => -modelIndex).reverse()).reverse();
+  const maxLength = Math.max(...lengthsTo);
+  const isOnLongest = (rank: number): boolean =>
+    lengthsTo[rank] + lengthsFrom[rank] - 1 === maxLength;
+  const hasAlternative = (rank: number): boolean =>
+    lengthsTo.some(
+      (length, other) => other !== rank && length === lengthsTo[rank] && isOnLongest(other),
+    );
+  return pairs.filter(
+    ({ modelIndex }, rank) =>
+      modelIndex !== sorted[rank] && (!isOnLongest(rank) || hasAlternative(rank)),
+  );
+}
+
+/** Returns the newest pair of an unfinished character when the stroke before it is not written. */
+export function findSkippingPair(
+  pairs: StrokePair[],
+  missingErrors: GradingError[],
+): StrokePair | undefined {
+  return pairs
+    .slice(-1)
+    .find(({ modelIndex }) =>
+      missingErrors.some(({ strokeIndex, detail }) => strokeIndex === modelIndex && !detail),
+    );
+}

@@ -1,0 +1,58 @@
+import type { GradingError, GradingInput } from '../../types/grading';
+import type { Alignment } from './alignStrokes';
+import type { StrokePair } from './assignStrokes';
+import type { CheckContext, Finding, NeighbourPaths } from './checkContext';
+import { checkCrossings, checkStartGap } from './checkContacts';
+import { checkDistance } from './checkDistance';
+import { checkEnding } from './checkEnding';
+import { checkForm } from './checkForm';
+import { checkBoundary, checkJunctions } from './checkOvershoot';
+import { overlayStroke } from './overlayStroke';
+import type { WrittenStroke } from './prepareInk';
+import { TOLERANCES } from './thresholds';
+
+export function createStrokeError(
+  { inkIndex, modelIndex }: StrokePair,
+  finding: Finding,
+): GradingError {
+  return { strokeIndex: inkIndex + 1, modelStrokeIndex: modelIndex + 1, ...finding };
+}
+
+/** Returns the first error of each pair, in the order direction, shape, overshoot, ending. */
+export function checkStrokes(
+  { kanji, settings }: GradingInput,
+  written: WrittenStroke[],
+  alignment: Alignment,
+): GradingError[] {
+  const { pairs, fitLocally, isFromMemory, typicalDeviation } = alignment;
+  const context: CheckContext = {
+    tolerances: TOLERANCES[settings.strictness],
+    isFromMemory,
+    typicalDeviation,
+  };
+  const overlays = pairs.map(({ inkIndex, modelIndex }) =>
+    overlayStroke(written[inkIndex], kanji.strokes[modelIndex], fitLocally(modelIndex)),
+  );
+  const ownFindings = overlays.map((overlay, index): Finding | undefined =>
+    pairs[index].isReversed
+      ? { kind: 'direction' }
+      : (checkForm(overlay, context) ??
+        checkDistance(overlay, context) ??
+        (settings.overshootCheck ? checkBoundary(overlay, context) : undefined)),
+  );
+  // A wrong stroke is no limit for others: one mistake must not mark the strokes that it meets.
+  const neighbours: NeighbourPaths = new Map(
+    overlays
+      .filter((_, index) => !ownFindings[index])
+      .map(({ model, path }) => [model.index, path]),
+  );
+  return overlays.flatMap((overlay, index) => {
+    const finding =
+      ownFindings[index] ??
+      checkCrossings(overlay, neighbours) ??
+      checkStartGap(overlay, neighbours) ??
+      (settings.overshootCheck ? checkJunctions(overlay, neighbours, context) : undefined) ??
+      (settings.endingCheck ? checkEnding(overlay, neighbours) : undefined);
+    return finding ? createStrokeError(pairs[index], finding) : [];
+  });
+}

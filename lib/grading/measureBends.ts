@@ -1,0 +1,46 @@
+import type { Point } from '../../types/geometry';
+import { getDistance, getTurnAngle } from '../geometry/polyline';
+import { simplifyPolyline } from '../geometry/simplify';
+import { getAngle, getCrossProduct, getDirection } from '../geometry/vector';
+import { SHAPE_THRESHOLDS } from './thresholds';
+
+/** The line from a stroke's start to its end. */
+export interface Chord {
+  length: number;
+  direction: Point;
+  /** Greatest distance of the stroke from that line. */
+  depth: number;
+}
+
+export function measureChord(points: readonly Point[]): Chord {
+  const end = points[points.length - 1];
+  const direction = getDirection(points[0], end);
+  const origin = getCrossProduct(direction, end);
+  let depth = 0;
+  for (let index = 1; index < points.length - 1; index++) {
+    depth = Math.max(depth, Math.abs(getCrossProduct(direction, points[index]) - origin));
+  }
+  return { length: getDistance(points[0], end), direction, depth };
+}
+
+export function getSlantAngle(first: Chord, second: Chord): number {
+  return Math.abs(getAngle(first.direction, second.direction));
+}
+
+export function hasCorner({ length, depth }: Chord, minDepthRatio: number): boolean {
+  return depth > Math.max(minDepthRatio * length, SHAPE_THRESHOLDS.minCornerDepth);
+}
+
+/** Sums the turns of a stroke in degrees, without wobble and serifs. */
+export function getTotalTurning(points: readonly Point[]): number {
+  const { bendTolerance, maxSerifLength } = SHAPE_THRESHOLDS;
+  const corners = simplifyPolyline(points, bendTolerance);
+  const ends = [corners[0], corners[corners.length - 1]];
+  let turning = 0;
+  for (let index = 1; index < corners.length - 1; index++) {
+    const isSerif = ends.some((end) => getDistance(end, corners[index]) < maxSerifLength);
+    if (!isSerif)
+      turning += Math.abs(getTurnAngle(corners[index - 1], corners[index], corners[index + 1]));
+  }
+  return turning;
+}
