@@ -33,9 +33,8 @@ export type ErrorDetail =
   | 'hookUnexpected'
   // overshoot
   | 'pastJunction'
-  // missing: written as one with a neighbouring stroke
-  | 'joinedToPrevious'
-  | 'joinedToNext'
+  // missing: the stroke at `modelStrokeIndex` and the one before it were written as one
+  | 'joined'
   // extra: part of a model stroke that was written as two
   | 'split';
 

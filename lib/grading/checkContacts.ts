@@ -1,7 +1,7 @@
 import type { Point } from '../../types/geometry';
 import { findIntersections } from '../geometry/intersection';
 import { getPolylineLength } from '../geometry/polyline';
-import { extendPolyline, orderFromEnd } from '../geometry/polylineEnds';
+import { extendPolyline } from '../geometry/polylineEnds';
 import { getDistanceToPolyline } from '../geometry/simplify';
 import type { Finding, NeighbourPaths } from './checkContext';
 import { measureProtrusion } from './measureProtrusion';

@@ -57,8 +57,8 @@ function describeMissing(
     isJoinOf(ink[pair.inkIndex], model, pair.modelIndex, modelIndex),
   );
   if (!joined) return { error };
-  const detail = joined.modelIndex < modelIndex ? 'joinedToPrevious' : 'joinedToNext';
-  return { error: { ...error, detail }, explainedPair: joined };
+  const modelStrokeIndex = Math.max(joined.modelIndex, modelIndex) + 1;
+  return { error: { ...error, modelStrokeIndex, detail: 'joined' }, explainedPair: joined };
 }
 
 function describeExtra(

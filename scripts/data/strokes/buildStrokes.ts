@@ -1,4 +1,3 @@
-import { STROKE_POINT_COUNT } from '../../../constants/grid';
 import { getBoundingBox } from '../../../lib/geometry/polyline';
 import { OVERSHOOT_THRESHOLDS } from '../../../lib/grading/thresholds';
 import type { BoundingBox } from '../../../types/geometry';
@@ -8,7 +7,7 @@ import { readKanjiVgStrokes } from './kanjiVg';
 import { labelEndings } from './labelEndings';
 import { layOutGlyph } from './layOutGlyph';
 import { measureModelHook } from './measureModelHook';
-import { roundCoordinate, samplePath } from './samplePath';
+import { roundCoordinate } from './samplePath';
 
 /** A bend for which KanjiVG lists a straight sweep as the alternative. */
 const OPTIONAL_CORNER_TYPE = /^㇟.?\/㇏/u;
@@ -26,11 +25,10 @@ function roundBox({ x0, y0, x1, y1 }: BoundingBox): BoundingBox {
 export function buildModelStrokes(kanjiId: string): ModelStroke[] {
   const sourceStrokes = readKanjiVgStrokes(kanjiId);
   const labelledStrokes = labelEndings(kanjiId, sourceStrokes);
-  const centreLines = labelledStrokes.map(({ path }) => samplePath(path, STROKE_POINT_COUNT));
+  const centreLines = labelledStrokes.map(({ points }) => points);
   return labelledStrokes.map((stroke, index) => ({
     index: index + 1,
     ...stroke,
-    points: centreLines[index],
     boundary: roundBox(getBoundingBox(centreLines[index], OVERSHOOT_THRESHOLDS.boundaryMargin)),
     junctions: findJunctions(centreLines, index),
     crossings: findCrossings(centreLines, index),

@@ -17,12 +17,9 @@ export function getKanjiVgFilePath(kanjiId: string): string {
   return path.join(SVG_DIRECTORY, `${kanjiId.codePointAt(0)?.toString(16).padStart(5, '0')}.svg`);
 }
 
-export function readKanjiVgSvg(kanjiId: string): string {
-  return readFileSync(getKanjiVgFilePath(kanjiId), 'utf8');
-}
-
 export function readKanjiVgStrokes(kanjiId: string): KanjiVgStroke[] {
-  return [...readKanjiVgSvg(kanjiId).matchAll(PATH_ELEMENT)].map(([, type = '', strokePath]) => ({
+  const svg = readFileSync(getKanjiVgFilePath(kanjiId), 'utf8');
+  return [...svg.matchAll(PATH_ELEMENT)].map(([, type = '', strokePath]) => ({
     path: strokePath,
     type,
   }));
