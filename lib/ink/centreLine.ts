@@ -1,4 +1,5 @@
 import type { Point } from '../../types/geometry';
+import type { Stroke } from '../../types/stroke';
 import {
   getDistance,
   getPolylineLength,
@@ -10,13 +11,6 @@ import {
 export interface PathMeasure {
   getTotalLength(): number;
   getPointAtLength(distance: number): Point;
-}
-
-/** Units by which a stroke is drawn shorter than its path. A negative inset lengthens it. */
-export interface Insets {
-  startInset?: number;
-  endInset?: number;
-  width?: number;
 }
 
 /** Approximate distance between the points of a centre line, in units. */
@@ -33,7 +27,7 @@ const CHORD_LENGTH = 2;
  */
 export function getCentreLine(
   path: PathMeasure,
-  { startInset = 0, endInset = 0 }: Insets,
+  { startInset, endInset }: Pick<Stroke, 'startInset' | 'endInset'>,
 ): Point[] {
   const length = path.getTotalLength();
   const bodyStart = Math.min(SERIF_LENGTH, length / 2);

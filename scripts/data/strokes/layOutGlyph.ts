@@ -5,10 +5,10 @@ import { getNibSamples } from '../../../lib/ink/widthProfile';
 import type { Stroke } from '../../../types/stroke';
 import { fitInset } from './fitInset';
 import { fitStrokeWidths } from './fitStrokeWidths';
-import { getNumberPositions } from './positionNumbers';
+import { positionNumbers } from './positionNumbers';
 
 type SampledStroke = Pick<Stroke, 'points' | 'displayEnding'>;
-type StrokeSize = { width: number; startInset: number; endInset: number };
+type StrokeSize = Pick<Stroke, 'width' | 'startInset' | 'endInset'>;
 
 const UNIT_SIZE: StrokeSize = { width: 1, startInset: 0, endInset: 0 };
 /** KanjiVG's hooks are short for this width, so they are drawn a little longer. */
@@ -50,7 +50,7 @@ export function layOutGlyph(
   strokes: SampledStroke[],
 ): (StrokeSize & Pick<Stroke, 'numberPosition'>)[] {
   const sizes = fitSizes(strokes);
-  const numberPositions = getNumberPositions(
+  const numberPositions = positionNumbers(
     strokes.map((stroke, index) => approximateNibSamples(stroke, sizes[index])),
   );
   return sizes.map((size, index) => ({ ...size, numberPosition: numberPositions[index] }));

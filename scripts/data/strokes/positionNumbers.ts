@@ -59,7 +59,7 @@ function getTotalCost(candidates: Candidate[]): number {
 }
 
 /** Returns the centre of each stroke's number in Step 1. */
-export function getNumberPositions(strokes: NibSample[][]): Point[] {
+export function positionNumbers(strokes: NibSample[][]): Point[] {
   const anchors = getNumberAnchors(strokes);
   const anchoredStrokes = strokes.map((samples, index) => ({ samples, anchors: anchors[index] }));
   const rankings = anchoredStrokes.map((stroke) => rankCandidates(stroke, anchoredStrokes));
@@ -73,8 +73,4 @@ export function getNumberPositions(strokes: NibSample[][]): Point[] {
     if (getTotalCost(chosen) < getTotalCost(best)) [best, order] = [chosen, trialOrder];
   }
   return best.map(({ x, y }) => ({ x, y }));
-}
-
-export function positionNumbers(_centreLines: Point[][], numberOrigins: Point[]): Point[] {
-  return numberOrigins.map(({ x, y }) => ({ x: x + 2, y: y - 3 }));
 }
