@@ -3,18 +3,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { howToWriteStrings } from '../../../constants/strings/howToWrite';
 import { coachingStrings } from '../../../constants/strings/practice';
-import { colors, type Palette, palettes, radii, spacing } from '../../../constants/theme';
-import { useFontScale } from '../../../hooks/useFontScale';
+import {
+  colors,
+  type Palette,
+  palettes,
+  radii,
+  spacing,
+  textSizes,
+} from '../../../constants/theme';
 import type { Ending } from '../../../types/stroke';
 import { FittedText } from '../../ui/FittedText';
 import { Icon, type IconName } from '../../ui/Icon';
-import { getFeedbackHeight } from './trialLayout';
+import type { TextVariant } from './trialLayout';
 
 interface EndingFeedbackProps {
   expectedEnding: Ending;
   /** Absent before the first stroke. */
   writtenEnding?: Ending;
-  isCompact: boolean;
+  textVariant: TextVariant;
 }
 
 interface Feedback {
@@ -24,7 +30,7 @@ interface Feedback {
   message: string;
 }
 
-const UNTRIED_PALETTE = { accent: palettes.teal.accent, tint: colors.background };
+const UNTRIED_PALETTE = { accent: colors.text, tint: colors.background };
 
 export function getFeedback(expectedEnding: Ending, writtenEnding?: Ending): Feedback {
   const message = howToWriteStrings.techniques[expectedEnding];
@@ -45,35 +51,23 @@ export function getFeedback(expectedEnding: Ending, writtenEnding?: Ending): Fee
   };
 }
 
-/** Says how the latest stroke was read. Its height is the same in every state. */
+/** Says how the latest stroke was read. It fills its parent, so no square moves when it changes. */
 export function EndingFeedback({
   expectedEnding,
   writtenEnding,
-  isCompact,
+  textVariant,
 }: EndingFeedbackProps): ReactElement {
   const { icon, palette, title, message } = getFeedback(expectedEnding, writtenEnding);
-  const height = getFeedbackHeight(isCompact, useFontScale());
+  const iconSize = textSizes[textVariant.title].fontSize + spacing.xs;
   return (
-    <View
-      accessible
-      style={[
-        styles.box,
-        isCompact && styles.compactBox,
-        { height, backgroundColor: palette.tint },
-      ]}
-    >
+    <View accessible style={[styles.box, { backgroundColor: palette.tint }]}>
       <View style={styles.titleRow}>
-        <Icon name={icon} size={isCompact ? 16 : 22} color={palette.accent} />
-        <FittedText
-          size={isCompact ? 'small' : 'subtitle'}
-          font="bold"
-          color={palette.accent}
-          style={styles.title}
-        >
+        <Icon name={icon} size={iconSize} color={palette.accent} />
+        <FittedText size={textVariant.title} font="bold" color={palette.accent} style={styles.text}>
           {title}
         </FittedText>
       </View>
-      <FittedText size={isCompact ? 'small' : 'body'} numberOfLines={2}>
+      <FittedText size={textVariant.message} numberOfLines={2} isCentred>
         {message}
       </FittedText>
     </View>
@@ -81,13 +75,12 @@ export function EndingFeedback({
 }
 
 const styles = StyleSheet.create({
-  box: {
-    flexGrow: 1,
+  box: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.lg },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.md,
+    gap: spacing.xs,
   },
-  compactBox: { paddingHorizontal: spacing.sm },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  title: { flex: 1 },
+  text: { flexShrink: 1 },
 });

@@ -28,16 +28,23 @@ interface EndingTrialProps {
 
 /** A square in which to try one ending. Each stroke replaces the previous one. */
 export function EndingTrial({ ending, layout }: EndingTrialProps): ReactElement {
-  const { hasColumns, isCompact, padding, squareSize } = layout;
+  const { hasColumns, textVariant, padding, squareSize, textHeight } = layout;
   const { playHaptic } = useAppContext();
   const hand = useAppStore((state) => state.settings.hand);
   const [strokes, setStrokes] = useState<InkStroke[]>([]);
+  const [hasStarted, setHasStarted] = useState(false);
   const label = {
     text: coachingStrings.endingNames[ending],
     caption: howToWriteStrings.endingCaptions[ending],
   };
   const modelStrokes = getKanji(EXAMPLE_KANJI_IDS[ending]).strokes;
   const exampleStroke = modelStrokes[modelStrokes.length - 1];
+  const columnWidth = Math.max(squareSize, textVariant.minWidth) + 2 * padding;
+
+  function handleStrokeStart(): void {
+    setHasStarted(true);
+    setStrokes([]);
+  }
 
   function handleStrokeEnd(stroke: InkStroke): void {
     const writtenEnding = classifyEnding(stroke);
@@ -47,36 +54,43 @@ export function EndingTrial({ ending, layout }: EndingTrialProps): ReactElement 
   }
 
   return (
-    <Card style={[styles.card, !hasColumns && styles[hand], { padding, gap: padding }]}>
+    <Card
+      style={[
+        styles.card,
+        hasColumns ? { maxWidth: columnWidth } : styles[hand],
+        { padding, gap: padding },
+      ]}
+    >
       <WritingCanvas
         size={squareSize}
         strokes={strokes}
-        onStrokeStart={() => setStrokes([])}
+        onStrokeStart={handleStrokeStart}
         onStrokeEnd={handleStrokeEnd}
         accessibilityLabel={howToWriteStrings.formatSquareLabel(formatLabel(label))}
         testID={`${ending}-square`}
+        animations={
+          !hasStarted && (
+            <>
+              <StrokeAnimation strokes={[exampleStroke]} color={colors.modelNext} isSlow />
+              <StrokeArrows strokes={modelStrokes} nextStrokeIndex={exampleStroke.index} />
+            </>
+          )
+        }
       >
         <ModelGlyph strokes={modelStrokes} getColor={() => colors.surfaceInset} />
         <ModelStroke stroke={exampleStroke} color={colors.model} />
-        <StrokeAnimation strokes={[exampleStroke]} color={colors.modelNext} isSlow />
-        <StrokeArrows strokes={modelStrokes} nextStrokeIndex={exampleStroke.index} />
       </WritingCanvas>
       <View
         style={[
-          hasColumns ? styles.textAbove : [styles.textBeside, { minHeight: squareSize }],
-          { gap: padding / 2 },
+          hasColumns ? styles.textAbove : styles.textBeside,
+          { height: textHeight, gap: padding / 2 },
         ]}
       >
-        <CaptionedLabel
-          label={label}
-          layout="inline"
-          size={isCompact ? 'subtitle' : 'heading'}
-          isHeading
-        />
+        <CaptionedLabel label={label} layout="inline" size={textVariant.heading} isHeading />
         <EndingFeedback
           expectedEnding={ending}
           writtenEnding={strokes.length > 0 ? classifyEnding(strokes[0]) : undefined}
-          isCompact={isCompact}
+          textVariant={textVariant}
         />
       </View>
     </Card>

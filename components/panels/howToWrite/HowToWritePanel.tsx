@@ -74,7 +74,7 @@ export function HowToWritePanel(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   centredButton: { alignSelf: 'center', width: 320 },
   barButton: { minHeight: MIN_TARGET_SIZE },
 });

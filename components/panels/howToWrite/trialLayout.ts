@@ -1,44 +1,56 @@
 import { spacing, textSizes } from '../../../constants/theme';
 import type { Size } from '../../../lib/layout/rect';
 
+/** Text sizes of a card. `minWidth` fits the longest line of its feedback box, in points. */
+const TEXT_VARIANTS = {
+  compact: { heading: 'subtitle', title: 'small', message: 'small', minWidth: 152 },
+  regular: { heading: 'title', title: 'subtitle', message: 'body', minWidth: 216 },
+  large: { heading: 'heading', title: 'title', message: 'subtitle', minWidth: 260 },
+} as const;
+
+export type TextVariant = (typeof TEXT_VARIANTS)[keyof typeof TEXT_VARIANTS];
+
 /** Lengths in points. */
 export interface TrialLayout {
   /** Three columns with text above each square, instead of three rows with text beside it. */
   hasColumns: boolean;
-  isCompact: boolean;
+  textVariant: TextVariant;
   /** Between cards. */
   gap: number;
-  /** Inside a card, and between its parts. */
+  /** Inside a card, and between its text and its square. */
   padding: number;
   squareSize: number;
+  /** Of the heading and the feedback box together. */
+  textHeight: number;
 }
 
 const CARD_COUNT = 3;
-/** Limits on the area's shorter side, below which the text and the spacing are small. */
-const MIN_SIDES = { regularText: 400, wideSpacing: 500 };
-/** The longest line of a feedback box, with its padding. */
-const TEXT_WIDTHS = { compact: 152, regular: 216 };
 
-export function getFeedbackHeight(isCompact: boolean, fontScale: number): number {
-  return isCompact
-    ? 3 * textSizes.small.lineHeight * fontScale + spacing.md
-    : 3 * textSizes.body.lineHeight * fontScale + spacing.xxl;
+function selectTextVariant({ width, height }: Size): TextVariant {
+  const shorterSide = Math.min(width, height);
+  if (shorterSide < 400) return TEXT_VARIANTS.compact;
+  return shorterSide < 540 ? TEXT_VARIANTS.regular : TEXT_VARIANTS.large;
 }
 
 /** Returns the largest squares with which the three cards fit `area` without scrolling. */
-export function getTrialLayout({ width, height }: Size, fontScale: number): TrialLayout {
-  const hasColumns = width > 1.3 * height;
-  const isCompact = Math.min(width, height) < MIN_SIDES.regularText;
-  const hasWideSpacing = Math.min(width, height) >= MIN_SIDES.wideSpacing;
-  const gap = hasWideSpacing ? spacing.lg : spacing.sm;
-  const padding = hasWideSpacing ? spacing.xl : spacing.md;
-  const getCardLength = (length: number): number => (length + gap) / CARD_COUNT - gap;
+export function getTrialLayout(area: Size, fontScale: number): TrialLayout {
+  const hasColumns = area.width > 1.3 * area.height;
+  const textVariant = selectTextVariant(area);
+  const isLarge = textVariant === TEXT_VARIANTS.large;
+  const gap = isLarge ? spacing.lg : spacing.md;
+  const padding = isLarge ? spacing.xl : 10;
+  const getContentLength = (length: number): number =>
+    (length + gap) / CARD_COUNT - gap - 2 * padding;
 
-  const titleHeight = textSizes[isCompact ? 'subtitle' : 'heading'].lineHeight * fontScale;
-  const textHeight = titleHeight + getFeedbackHeight(isCompact, fontScale) + 1.5 * padding;
-  const textWidth = TEXT_WIDTHS[isCompact ? 'compact' : 'regular'] + padding;
-  const outerSize = hasColumns
-    ? Math.min(getCardLength(width), height - textHeight)
-    : Math.min(getCardLength(height), width - textWidth);
-  return { hasColumns, isCompact, gap, padding, squareSize: Math.floor(outerSize - 2 * padding) };
+  const { heading, title, message, minWidth } = textVariant;
+  const lineHeights = [heading, title, message, message].map((size) => textSizes[size].lineHeight);
+  const minTextHeight =
+    fontScale * lineHeights.reduce((sum, height) => sum + height, 0) + 2 * padding;
+  const squareSize = Math.floor(
+    hasColumns
+      ? Math.min(getContentLength(area.width), area.height - minTextHeight - 3 * padding)
+      : Math.min(getContentLength(area.height), area.width - minWidth - 3 * padding),
+  );
+  const textHeight = hasColumns ? minTextHeight : squareSize;
+  return { hasColumns, textVariant, gap, padding, squareSize, textHeight };
 }
