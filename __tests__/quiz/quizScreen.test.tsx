@@ -1,0 +1,140 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { swapStrokes } from '../../dev/handwriting/injectMistakes';
+import { traceKanji } from '../../dev/handwriting/traceKanji';
+import { createStorageEntries } from '../../dev/storage/createStorageEntries';
+import { createMemoryStorage } from '../../dev/storage/memoryStorage';
+import { getKanji } from '../../lib/kanji/kanjiData';
+import { createAppStore } from '../../lib/store/createAppStore';
+import { createProgress, DIFFICULT_CHECKS, FLOWER_CHECKS } from '../support/createProgress';
+import { renderApp } from '../support/renderApp';
+import { advanceTime, writeStrokes } from '../support/writeStrokes';
+
+const TWO_FLOWERS = { 寸: FLOWER_CHECKS, 干: FLOWER_CHECKS };
+
+function openQuiz(checksByKanjiId) {
+  const settings = { hasSeenHowToWrite: true };
+  const entries = createStorageEntries({ settings, progress: createProgress(checksByKanjiId) });
+  return renderApp({ initialUrl: '/quiz', storage: createMemoryStorage(entries) });
+}
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+async function checkAnswer(kanjiId, result) {
+  const strokes = traceKanji(getKanji(kanjiId), { sampleRateHz: 30 });
+  await writeStrokes(result === 'pass' ? strokes : swapStrokes(strokes, 1), 'quiz-square');
+  pressButton(/Check/);
+  await advanceTime(500);
+}
+
+async function finishQuiz(firstResult, secondResult) {
+  const app = await openQuiz(TWO_FLOWERS);
+  await checkAnswer('寸', firstResult);
+  pressButton(/Next question/);
+  await checkAnswer('干', secondResult);
+  pressButton(/See results/);
+  return app;
+}
+
+async function loadStoredState(storage) {
+  const store = createAppStore(storage);
+  await store.getState().hydrateStore();
+  return store.getState();
+}
+
+test('shows the empty state when no kanji is flowered or difficult', async () => {
+  await openQuiz({ 寸: [{ step: 1 }] });
+
+  expect(screen.getByText('Nothing to review yet')).toBeOnTheScreen();
+});
+
+test('asks with the word prompt and does not reveal the kanji', async () => {
+  await openQuiz(TWO_FLOWERS);
+
+  expect(screen.getByRole('heading', { name: /「すん」を漢字で書こう/ })).toBeOnTheScreen();
+  expect(screen.queryByText(/寸/)).toBeNull();
+  expect(screen.queryByLabelText(/寸/)).toBeNull();
+});
+
+test('has no Show order button', async () => {
+  await openQuiz(TWO_FLOWERS);
+
+  expect(screen.queryByRole('button', { name: /Show order/ })).toBeNull();
+});
+
+test('allows no correction after Check', async () => {
+  await openQuiz(TWO_FLOWERS);
+
+  await checkAnswer('寸', 'fail');
+
+  expect(screen.getByRole('img', { name: /Fail/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Undo stroke/ })).toBeDisabled();
+  expect(screen.getByRole('button', { name: /Clear/ })).toBeDisabled();
+});
+
+test('keeps an answer as a Step 3 attempt when the quiz is closed midway', async () => {
+  const { storage } = await openQuiz(TWO_FLOWERS);
+  await checkAnswer('寸', 'pass');
+
+  pressButton(/Close/);
+
+  const { loadAttempts } = await loadStoredState(storage);
+  expect(await loadAttempts('寸', 3)).toMatchObject([{ result: 'pass' }]);
+});
+
+test('keeps the flower after a miss', async () => {
+  const { storage } = await openQuiz(TWO_FLOWERS);
+
+  await checkAnswer('寸', 'fail');
+
+  const { progress } = await loadStoredState(storage);
+  expect(progress.寸).toMatchObject({ flower: true, errorCountsByKind: { order: 1 } });
+});
+
+test('celebrates a pass that completes the three steps, then continues', async () => {
+  await openQuiz({ 寸: [{ step: 1 }, { step: 2 }, ...DIFFICULT_CHECKS], 干: FLOWER_CHECKS });
+  await checkAnswer('寸', 'pass');
+
+  pressButton(/Get the flower/);
+  expect(screen.getByText('「寸」をおぼえたよ')).toBeOnTheScreen();
+  pressButton(/Next question/);
+
+  expect(screen.getByRole('img', { name: /Question 2 of 2/ })).toBeOnTheScreen();
+});
+
+test('marks and scores the answers on the result sheet', async () => {
+  await finishQuiz('fail', 'pass');
+
+  expect(screen.getByRole('img', { name: '50点 Score 1 / 2' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^寸 まちがい Missed, 書き順/ })).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: '干 正解 Correct' })).toBeOnTheScreen();
+});
+
+test('opens the practice of a missed kanji from the result sheet', async () => {
+  const app = await finishQuiz('fail', 'pass');
+  await advanceTime(500);
+
+  pressButton(/^寸 まちがい/);
+
+  expect(app.getPathname()).toBe('/practice');
+  expect(screen.getByRole('heading', { name: /寸/ })).toBeOnTheScreen();
+});
+
+test('stays on the result sheet after a double tap on See results', async () => {
+  const app = await finishQuiz('pass', 'pass');
+
+  pressButton(/Back to List/);
+
+  expect(app.getPathname()).toBe('/quiz');
+});
+
+test('starts a new quiz from the result sheet', async () => {
+  await finishQuiz('pass', 'pass');
+  await advanceTime(500);
+
+  pressButton(/New quiz/);
+
+  expect(screen.getByRole('img', { name: /Question 1 of 2/ })).toBeOnTheScreen();
+});

@@ -1,0 +1,1 @@
+export { QuizPanel as default } from '../components/panels/quiz/QuizPanel';

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Path } from 'react-native-svg';
+
+import { colors, palettes } from '../../../constants/theme';
+import { getInkPath } from '../../domain/glyph/glyphPaths';
+import { getInkColor } from '../../domain/glyph/InkGlyph';
+import { VERDICT_MARKS } from '../../domain/verdict/VerdictMark';
+import { GlyphThumbnail, ThumbnailStroke } from '../../domain/writing/GlyphThumbnail';
+import { GlyphText } from '../../ui/GlyphText';
+import type { QuizAnswer } from './useQuiz';
+
+interface MarkedCharacterProps {
+  answer: QuizAnswer;
+  /** 1-based. */
+  questionNumber: number;
+  /** Side of the square, in points. */
+  size: number;
+}
+
+/** The ○ surrounds the character; the × is in its top-right corner. */
+const MARK_TRANSFORMS = { pass: 'translate(2 2) scale(1.05)', fail: 'translate(83 3) scale(0.23)' };
+const MIN_NUMBER_SIZE = 10;
+
+/** The child's character under the teacher's ○ or ×. */
+export function MarkedCharacter({
+  answer,
+  questionNumber,
+  size,
+}: MarkedCharacterProps): ReactElement {
+  const { result, errors } = answer.verdict;
+  const { path, strokeWidth, opacity } = VERDICT_MARKS[result];
+  return (
+    <View>
+      <GlyphThumbnail size={size}>
+        {answer.strokes.map((stroke, index) => (
+          <ThumbnailStroke
+            key={index}
+            outline={getInkPath(stroke)}
+            color={getInkColor(index + 1, errors)}
+          />
+        ))}
+        <Path
+          d={path}
+          transform={MARK_TRANSFORMS[result]}
+          fill="none"
+          stroke={palettes[result].accent}
+          strokeWidth={strokeWidth}
+          strokeOpacity={opacity}
+          strokeLinecap="round"
+        />
+      </GlyphThumbnail>
+      <GlyphText
+        fontSize={Math.max(MIN_NUMBER_SIZE, size / 12)}
+        color={colors.textMuted}
+        style={styles.number}
+      >
+        {questionNumber}
+      </GlyphText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  number: { position: 'absolute', top: '2%', left: '6%' },
+});

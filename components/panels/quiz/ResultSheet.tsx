@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { quizStrings } from '../../../constants/strings/quiz';
+import { shellStrings } from '../../../constants/strings/shell';
+import { durationsMs, palettes, radii, shadows, spacing } from '../../../constants/theme';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useHasElapsed } from '../../../hooks/useHasElapsed';
+import { useLayoutMode } from '../../../hooks/useLayoutMode';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { AnswerCell } from './AnswerCell';
+import { SheetHeader } from './SheetHeader';
+import { getSheetLayout } from './sheetLayout';
+import type { QuizAnswer } from './useQuiz';
+
+interface ResultSheetProps {
+  answers: QuizAnswer[];
+  onRestart: () => void;
+}
+
+/** The child's answers, marked like a school test. */
+export function ResultSheet({ answers, onRestart }: ResultSheetProps): ReactElement {
+  const selectKanji = useAppStore((state) => state.selectKanji);
+  const layoutMode = useLayoutMode();
+  const layout = getSheetLayout(layoutMode);
+  const { hasColumns, isCompact, padding, gap } = layout;
+  const passCount = answers.filter(({ verdict }) => verdict.result === 'pass').length;
+  // The second tap of a double tap on See results would land on a button that leaves the sheet.
+  const isInteractive = useHasElapsed(answers, durationsMs.slow);
+  const buttonSize = isCompact ? 'regular' : 'large';
+
+  function openPractice(kanjiId: string): void {
+    selectKanji(kanjiId);
+    router.dismissTo('/practice');
+  }
+
+  return (
+    <ScrollView
+      style={{ pointerEvents: isInteractive ? 'auto' : 'none' }}
+      contentContainerStyle={[styles.content, { paddingHorizontal: layoutMode.screenPadding }]}
+    >
+      <Card style={[styles.sheet, { padding, gap: 1.5 * gap }]}>
+        <SheetHeader passCount={passCount} questionCount={answers.length} isCompact={isCompact} />
+        <View style={[hasColumns && styles.grid, { gap }]}>
+          {answers.map((answer, index) => (
+            <AnswerCell
+              key={answer.kanji.id}
+              answer={answer}
+              questionNumber={index + 1}
+              layout={layout}
+              onPractise={openPractice}
+            />
+          ))}
+        </View>
+      </Card>
+      <View style={[styles.buttons, { gap }]}>
+        <Button
+          label={quizStrings.restart}
+          icon="refresh"
+          size={buttonSize}
+          onPress={onRestart}
+          style={styles.button}
+        />
+        <Button
+          label={shellStrings.backToList}
+          icon="grid"
+          size={buttonSize}
+          palette={palettes.purple}
+          onPress={() => router.dismissTo('/')}
+          style={styles.button}
+        />
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingVertical: spacing.md },
+  sheet: { borderRadius: radii.sm, ...shadows.raised },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  buttons: { flexDirection: 'row', justifyContent: 'center' },
+  button: { flex: 1, maxWidth: 260 },
+});
