@@ -18,14 +18,15 @@ export interface ReplaySquaresProps {
 }
 
 const GAP = spacing.md;
+const TITLES = [reportStrings.writtenCharacter, reportStrings.modelCharacter];
 
 /** The child's writing and the model side by side, on one canvas. */
 export function ReplaySquares({ attempt, width, playCount }: ReplaySquaresProps): ReactElement {
   const size = (width - GAP) / 2;
   const scale = size / GRID_SIZE;
   return (
-    <View style={styles.row}>
-      {[reportStrings.writtenCharacter, reportStrings.modelCharacter].map((title) => (
+    <View accessible role="img" aria-label={TITLES.join(' ')} style={styles.row}>
+      {TITLES.map((title) => (
         <View key={title} style={styles.column}>
           <View style={[styles.frame, { height: size }]} />
           <AppText size="small" color={colors.textMuted} isCentred>

@@ -45,6 +45,7 @@ export function ReportOverview(): ReactElement {
 
   return (
     <FlashList
+      testID="report-list"
       data={kanjiByFilter[filter]}
       numColumns={columnCount}
       keyExtractor={(kanji) => kanji.id}
