@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import { colors, palettes } from '../../../constants/theme';
 import { getInkPath } from '../../domain/glyph/glyphPaths';
@@ -20,7 +20,10 @@ interface MarkedCharacterProps {
 
 /** The ○ surrounds the character; the × is in its top-right corner. */
 const MARK_TRANSFORMS = { pass: 'translate(2 2) scale(1.05)', fail: 'translate(83 3) scale(0.23)' };
-const MIN_NUMBER_SIZE = 10;
+/** Shrinks the character about the centre of the 109 box, to leave room for the mark. */
+const INK_TRANSFORM = 'translate(8.7 8.7) scale(0.84)';
+/** In a smaller square the question number would touch the ○. In points. */
+const MIN_NUMBERED_SIZE = 120;
 
 /** The child's character under the teacher's ○ or ×. */
 export function MarkedCharacter({
@@ -33,13 +36,15 @@ export function MarkedCharacter({
   return (
     <View>
       <GlyphThumbnail size={size}>
-        {answer.strokes.map((stroke, index) => (
-          <ThumbnailStroke
-            key={index}
-            outline={getInkPath(stroke)}
-            color={getInkColor(index + 1, errors)}
-          />
-        ))}
+        <G transform={INK_TRANSFORM}>
+          {answer.strokes.map((stroke, index) => (
+            <ThumbnailStroke
+              key={index}
+              outline={getInkPath(stroke)}
+              color={getInkColor(index + 1, errors)}
+            />
+          ))}
+        </G>
         <Path
           d={path}
           transform={MARK_TRANSFORMS[result]}
@@ -50,13 +55,11 @@ export function MarkedCharacter({
           strokeLinecap="round"
         />
       </GlyphThumbnail>
-      <GlyphText
-        fontSize={Math.max(MIN_NUMBER_SIZE, size / 12)}
-        color={colors.textMuted}
-        style={styles.number}
-      >
-        {questionNumber}
-      </GlyphText>
+      {size >= MIN_NUMBERED_SIZE && (
+        <GlyphText fontSize={size / 12} color={colors.textMuted} style={styles.number}>
+          {questionNumber}
+        </GlyphText>
+      )}
     </View>
   );
 }
