@@ -1,0 +1,81 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+interface GridEntry {
+  name: string;
+  isHeading: boolean;
+}
+
+export interface GridSection {
+  title: string;
+  tileNames: string[];
+}
+
+/** Runs in the page. Returns the entries in view, or null while the view has unrendered rows. */
+function readVisibleEntries(grid: HTMLElement): GridEntry[] | null {
+  const maxGap = 80;
+  const view = grid.getBoundingClientRect();
+  const elements = [...grid.querySelectorAll('[role=button], [role=heading]')]
+    .filter((element) => !element.closest('[aria-hidden=true]'))
+    .map((element) => ({ element, rect: element.getBoundingClientRect() }))
+    .filter(({ rect }) => rect.bottom > view.top && rect.top < view.bottom)
+    .sort((first, second) => first.rect.top - second.rect.top || first.rect.x - second.rect.x);
+  const bottoms = [view.top, ...elements.map(({ rect }) => rect.bottom)];
+  const tops = [...elements.map(({ rect }) => rect.top), view.bottom];
+  if (tops.some((top, index) => top - bottoms[index] > maxGap)) return null;
+  return elements.map(({ element }) => ({
+    name: element.ariaLabel ?? element.textContent,
+    isHeading: element.role === 'heading',
+  }));
+}
+
+/** The List tab. */
+export class KanjiList {
+  readonly grid: Locator;
+  readonly searchField: Locator;
+
+  constructor(private readonly page: Page) {
+    this.grid = page.getByTestId('kanji-grid');
+    this.searchField = page.getByRole('searchbox');
+  }
+
+  getTile(kanjiId: string): Locator {
+    return this.grid.getByRole('button', { name: new RegExp(`^${kanjiId}`) });
+  }
+
+  async expectFlowerCount(flowerCount: number): Promise<void> {
+    const counter = this.page.getByRole('progressbar', { name: 'flowers' });
+    await expect(counter).toHaveText(`花まるflowers${flowerCount} / 191`);
+  }
+
+  async searchKanji(query: string): Promise<void> {
+    // A phone shows a button in place of the field.
+    await this.searchField.or(this.page.getByRole('button', { name: '漢字をさがす' })).tap();
+    await this.searchField.fill(query);
+  }
+
+  /** Scrolls through the virtualized grid, and returns its sections in visual order. */
+  async readSections(): Promise<GridSection[]> {
+    const entriesByName = new Map<string, GridEntry>();
+    do {
+      await expect.poll(() => this.grid.evaluate(readVisibleEntries)).not.toBeNull();
+      const entries = await this.grid.evaluate(readVisibleEntries);
+      entries?.forEach((entry) => entriesByName.set(entry.name, entry));
+    } while (await this.scrollOnePage());
+
+    const sections: GridSection[] = [];
+    for (const { name, isHeading } of entriesByName.values()) {
+      if (isHeading) sections.push({ title: name, tileNames: [] });
+      else sections[sections.length - 1].tileNames.push(name);
+    }
+    return sections;
+  }
+
+  /** Returns false when the grid is already at its end. */
+  private scrollOnePage(): Promise<boolean> {
+    return this.grid.evaluate((grid) => {
+      const previousOffset = grid.scrollTop;
+      grid.scrollTop += grid.clientHeight;
+      return grid.scrollTop > previousOffset;
+    });
+  }
+}

@@ -1,0 +1,77 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { Point } from '../../types/geometry';
+import type { Box } from './boxes';
+import { type ColorName, readStrokeColors } from './pixels';
+
+/** Shorter than any stroke with its pause, so no two strokes appear in the same frame. */
+const FRAME_INTERVAL_MS = 150;
+const MAX_FRAME_COUNT = 100;
+const CLOCK_STEP_COUNT = 10;
+const UNWRITTEN_COLORS: ColorName[] = ['white', 'grey'];
+/** `pauseAt` rejects a time that has passed when the page receives it. */
+const PAUSE_OFFSET_MS = 600_000;
+
+/** Stops the page's timers and animation frames. `page.clock.runFor` then advances them. */
+export async function pauseClock(page: Page): Promise<void> {
+  await page.clock.pauseAt(Date.now() + PAUSE_OFFSET_MS);
+}
+
+/** Advances in steps, because an animation starts and draws only over several frames. */
+export async function advanceClock(page: Page, durationMs: number): Promise<void> {
+  for (let stepIndex = 0; stepIndex < CLOCK_STEP_COUNT; stepIndex++) {
+    await waitForRealFrame(page);
+    await page.clock.fastForward(durationMs / CLOCK_STEP_COUNT);
+  }
+}
+
+/** Waits for the browser to render a frame. It works under a paused clock. */
+export async function waitForRealFrame(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    await new Promise<void>((resolve) => {
+      // An observer reports the initial size during the next frame.
+      const observer = new ResizeObserver(() => resolve(observer.disconnect()));
+      observer.observe(document.body);
+    });
+  });
+}
+
+export async function advanceClockUntilVisible(locator: Locator): Promise<void> {
+  await expect(async () => {
+    await locator.page().clock.fastForward(FRAME_INTERVAL_MS);
+    expect(await locator.isVisible()).toBe(true);
+  }).toPass();
+}
+
+/**
+ * Steps a paused clock until all `strokes` have been drawn on an empty square. Returns the 1-based
+ * indices of the visible strokes at each change, such as `['', '1', '1 2']`.
+ */
+export async function recordVisibleStrokes(
+  page: Page,
+  square: Box,
+  strokes: Point[][],
+): Promise<string[]> {
+  const frames: string[] = [];
+  for (let frameIndex = 0; frameIndex < MAX_FRAME_COUNT; frameIndex++) {
+    const strokeColors = await readStrokeColors(page, square, strokes);
+    const indices = strokeColors.flatMap((name, index) =>
+      UNWRITTEN_COLORS.includes(name) ? [] : index + 1,
+    );
+    const hasStarted = frames.length > 0 || indices.length === 0;
+    if (hasStarted && frames.at(-1) !== indices.join(' ')) frames.push(indices.join(' '));
+    if (hasStarted && indices.length === strokes.length) break;
+    await page.clock.fastForward(hasStarted ? FRAME_INTERVAL_MS : FRAME_INTERVAL_MS / 5);
+  }
+  return frames;
+}
+
+/** Waits for `frameCount` frames, each followed by an idle main thread. Needs a running clock. */
+export async function waitForIdleFrames(page: Page, frameCount: number): Promise<void> {
+  for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
+    await page.evaluate(async () => {
+      await new Promise(requestAnimationFrame);
+      await new Promise((resolve) => requestIdleCallback(resolve));
+    });
+  }
+}
