@@ -1,0 +1,34 @@
+import { advanceClock, advanceClockUntilVisible, pauseClock } from '../support/animation';
+import type { AppDriver } from '../support/AppDriver';
+import { test } from '../support/fixtures';
+import { createCorrectStrokes } from '../support/handwriting';
+import { defineSequence } from './defineSequence';
+
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
+/** Passes the one step that `kanjiId` lacks in `demo`, and pauses once the flower is drawn. */
+async function earnFlower(app: AppDriver, demo: string, kanjiId: string): Promise<void> {
+  await app.launchApp({ demo });
+  await app.openKanji(kanjiId);
+  await app.square.writeStrokes(createCorrectStrokes(kanjiId));
+  await pauseClock(app.page);
+  await app.square.checkInk();
+  await advanceClockUntilVisible(app.getButton('Back to List'));
+  await advanceClock(app.page, 2700);
+}
+
+defineSequence([
+  {
+    name: 'flower',
+    isClockPaused: true,
+    enterState: (app) => earnFlower(app, 'in-progress', '延'),
+  },
+]);
+
+defineSequence([
+  {
+    name: 'flower-complete',
+    isClockPaused: true,
+    enterState: (app) => earnFlower(app, 'almost-complete', '亡'),
+  },
+]);
