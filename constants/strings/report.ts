@@ -39,12 +39,13 @@ export const reportStrings = {
   }),
   filterDescriptions: {
     difficult: '最近5回のうち、3回以上まちがえた字です。\n赤い線は、いちばんよくまちがえる画です。',
-    practised: '字をおすと、書いたときの様子を見られます。',
+    practised: '一度でも答え合わせをした字です。\n字をおすと、書いたときの様子を見られます。',
   },
   noDifficultTitle: { text: 'にがてな字はありません', caption: 'No difficult kanji' },
   noDifficultMessage: '書いた字は「練習した字」から見られます。',
+  /** Names at most four strokes, so that the kind stays in view on a phone. */
   formatStrokeMistake: (strokeIndices: number[], kind: Label): Label => ({
-    text: `${strokeIndices.join('・')}画目：${kind.text}`,
+    text: `${strokeIndices.slice(0, 4).join('・')}画目${strokeIndices.length > 4 ? 'など' : ''}：${kind.text}`,
     caption: kind.caption,
   }),
   noStoredMistake: { text: 'まちがえた字は残っていません', caption: 'No stored mistakes' },
@@ -78,7 +79,7 @@ export const reportStrings = {
     shape: '形や位置がお手本とちがいます',
     ending: '線の終わり方がちがいます',
     overshoot: '線が長すぎます',
-    missing: 'お手本の赤い線がありません',
+    missing: 'お手本の赤い線を書いていません',
     extra: 'お手本にない線です',
     tooSmall: '字がマスに比べて小さすぎます',
   } satisfies Record<ErrorKind, string>,

@@ -110,7 +110,7 @@ export function FlowerCelebration({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palettes.brand.tint },
-  content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
   row: { flexDirection: 'row', gap: spacing.xxxl },
   details: { flexShrink: 1, alignItems: 'center', gap: spacing.xl },
   button: { width: 260 },

@@ -61,7 +61,14 @@ export function FlowerMessage({
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: spacing.md },
+  container: {
+    alignItems: 'center',
+    gap: spacing.md,
+    borderRadius: radii.xl,
+    // Falling petals fade out behind the text.
+    backgroundColor: palettes.brand.tint,
+    boxShadow: `0 0 12px 8px ${palettes.brand.tint}`,
+  },
   counter: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -16,7 +16,7 @@ import { EndingTrial } from './EndingTrial';
 import { getTrialLayout } from './trialLayout';
 
 const ENDINGS: Ending[] = ['stop', 'hook', 'sweep'];
-/** A shorter screen drops the introduction and has its button in the top bar. In points. */
+/** A shorter screen has its button in the top bar. In points. */
 const MIN_HEIGHT_WITH_FOOTER = 580;
 /** Height around the cards, assumed until they are measured. */
 const ESTIMATED_HEIGHTS = { withFooter: 260, withoutFooter: 74 };
@@ -25,6 +25,7 @@ const ESTIMATED_HEIGHTS = { withFooter: 260, withoutFooter: 74 };
 export function HowToWritePanel(): ReactElement {
   const { width, height, screenPadding, isShort, isNarrow } = useLayoutMode();
   const hasFooter = height >= MIN_HEIGHT_WITH_FOOTER;
+  const isIntroductionInBar = !hasFooter && !isNarrow;
   const [area, setArea] = useState<Size>({
     width: width - 2 * screenPadding,
     height: height - ESTIMATED_HEIGHTS[hasFooter ? 'withFooter' : 'withoutFooter'],
@@ -32,6 +33,13 @@ export function HowToWritePanel(): ReactElement {
   const layout = getTrialLayout(area, useFontScale());
   const gap = isShort || isNarrow ? spacing.md : spacing.xl;
 
+  const introduction = (
+    <CaptionedLabel
+      label={howToWriteStrings.introduction}
+      layout="centred"
+      size={isShort ? 'label' : 'title'}
+    />
+  );
   const doneButton = (
     <Button
       label={howToWriteStrings.done}
@@ -47,17 +55,16 @@ export function HowToWritePanel(): ReactElement {
     <StackScreen
       title={settingsStrings.howToWrite}
       exitAction="close"
-      accessory={!hasFooter && doneButton}
+      accessory={
+        <>
+          {isIntroductionInBar && introduction}
+          {!hasFooter && doneButton}
+        </>
+      }
     >
       <Stack.Screen options={{ gestureEnabled: false }} />
       <View style={[styles.fill, { gap, paddingVertical: gap, paddingHorizontal: screenPadding }]}>
-        {hasFooter && (
-          <CaptionedLabel
-            label={howToWriteStrings.introduction}
-            layout="centred"
-            size={isShort ? 'label' : 'title'}
-          />
-        )}
+        {!isIntroductionInBar && introduction}
         <View
           onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
           style={[styles.fill, layout.hasColumns && styles.row, { gap: layout.gap }]}

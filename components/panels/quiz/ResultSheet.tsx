@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { quizStrings } from '../../../constants/strings/quiz';
 import { shellStrings } from '../../../constants/strings/shell';
 import { durationsMs, palettes, radii, shadows, spacing } from '../../../constants/theme';
-import { useAppStore } from '../../../hooks/useAppStore';
+import { useDismissToPractice } from '../../../hooks/useDismissToPractice';
 import { useHasElapsed } from '../../../hooks/useHasElapsed';
 import { useLayoutMode } from '../../../hooks/useLayoutMode';
 import { Button } from '../../ui/Button';
@@ -22,7 +22,7 @@ interface ResultSheetProps {
 
 /** The child's answers, marked like a school test. */
 export function ResultSheet({ answers, onRestart }: ResultSheetProps): ReactElement {
-  const selectKanji = useAppStore((state) => state.selectKanji);
+  const dismissToPractice = useDismissToPractice();
   const layoutMode = useLayoutMode();
   const layout = getSheetLayout(layoutMode);
   const { hasColumns, isCompact, padding, gap } = layout;
@@ -30,11 +30,6 @@ export function ResultSheet({ answers, onRestart }: ResultSheetProps): ReactElem
   // The second tap of a double tap on See results would land on a button that leaves the sheet.
   const isInteractive = useHasElapsed(answers, durationsMs.slow);
   const buttonSize = isCompact ? 'regular' : 'large';
-
-  function openPractice(kanjiId: string): void {
-    selectKanji(kanjiId);
-    router.dismissTo('/practice');
-  }
 
   return (
     <ScrollView
@@ -50,7 +45,7 @@ export function ResultSheet({ answers, onRestart }: ResultSheetProps): ReactElem
               answer={answer}
               questionNumber={index + 1}
               layout={layout}
-              onPractise={openPractice}
+              onPractise={dismissToPractice}
             />
           ))}
         </View>

@@ -1,10 +1,11 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { reportStrings } from '../../../constants/strings/report';
 import { MIN_TARGET_SIZE, palettes } from '../../../constants/theme';
 import { useAppStore } from '../../../hooks/useAppStore';
+import { useDismissToPractice } from '../../../hooks/useDismissToPractice';
 import { findKanji } from '../../../lib/kanji/kanjiData';
 import { STEPS } from '../../../types/practice';
 import { Button } from '../../ui/Button';
@@ -61,13 +62,8 @@ function StoredAttempts({ kanjiId }: { kanjiId: string }): ReactElement {
 /** The stored attempts of the route's kanji. An unknown kanji leads to List. */
 export function KanjiReportPanel(): ReactElement {
   const { kanjiId } = useLocalSearchParams<{ kanjiId: string }>();
-  const selectKanji = useAppStore((state) => state.selectKanji);
+  const dismissToPractice = useDismissToPractice();
   if (!findKanji(kanjiId)) return <LinkRedirect />;
-
-  function openPractice(): void {
-    selectKanji(kanjiId);
-    router.dismissTo('/practice');
-  }
 
   return (
     <StackScreen
@@ -75,7 +71,7 @@ export function KanjiReportPanel(): ReactElement {
       accessory={
         <Button
           label={reportStrings.practise}
-          onPress={openPractice}
+          onPress={() => dismissToPractice(kanjiId)}
           style={styles.practiseButton}
         />
       }
