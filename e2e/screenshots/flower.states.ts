@@ -23,6 +23,15 @@ defineSequence([
     isClockPaused: true,
     enterState: (app) => earnFlower(app, 'in-progress', '延'),
   },
+  {
+    name: 'list-new-flower',
+    async enterState(app) {
+      await app.getButton('Back to List').tap();
+      await advanceClock(app.page, 3000);
+      await app.page.clock.resume();
+      await app.waitForTab('List');
+    },
+  },
 ]);
 
 defineSequence([

@@ -1,17 +1,19 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { getBox, scrollView } from './boxes';
+
 interface GridEntry {
   name: string;
   isHeading: boolean;
 }
 
-export interface GridSection {
+interface GridSection {
   title: string;
   tileNames: string[];
 }
 
 /** Runs in the page. Returns the entries in view, or null while the view has unrendered rows. */
-function readVisibleEntries(grid: HTMLElement): GridEntry[] | null {
+function readVisibleEntries(grid: Element): GridEntry[] | null {
   const maxGap = 80;
   const view = grid.getBoundingClientRect();
   const elements = [...grid.querySelectorAll('[role=button], [role=heading]')]
@@ -55,12 +57,13 @@ export class KanjiList {
 
   /** Scrolls through the virtualized grid, and returns its sections in visual order. */
   async readSections(): Promise<GridSection[]> {
+    const { height } = await getBox(this.grid);
+    const gridElement = await this.grid.evaluateHandle((grid) => grid);
     const entriesByName = new Map<string, GridEntry>();
     do {
-      await expect.poll(() => this.grid.evaluate(readVisibleEntries)).not.toBeNull();
-      const entries = await this.grid.evaluate(readVisibleEntries);
-      entries?.forEach((entry) => entriesByName.set(entry.name, entry));
-    } while (await this.scrollOnePage());
+      const entries = await this.page.waitForFunction(readVisibleEntries, gridElement);
+      (await entries.jsonValue())?.forEach((entry) => entriesByName.set(entry.name, entry));
+    } while (await scrollView(this.grid, height));
 
     const sections: GridSection[] = [];
     for (const { name, isHeading } of entriesByName.values()) {
@@ -68,14 +71,5 @@ export class KanjiList {
       else sections[sections.length - 1].tileNames.push(name);
     }
     return sections;
-  }
-
-  /** Returns false when the grid is already at its end. */
-  private scrollOnePage(): Promise<boolean> {
-    return this.grid.evaluate((grid) => {
-      const previousOffset = grid.scrollTop;
-      grid.scrollTop += grid.clientHeight;
-      return grid.scrollTop > previousOffset;
-    });
   }
 }

@@ -71,7 +71,8 @@ export async function waitForIdleFrames(page: Page, frameCount: number): Promise
   for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
     await page.evaluate(async () => {
       await new Promise(requestAnimationFrame);
-      await new Promise((resolve) => requestIdleCallback(resolve));
+      // Around a touch gesture Chromium can withhold idle callbacks indefinitely.
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 200 }));
     });
   }
 }

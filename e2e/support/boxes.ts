@@ -24,3 +24,12 @@ export function convertToPixels({ x, y }: Point, square: Box): Point {
   const scale = square.width / GRID_SIZE;
   return { x: square.x + x * scale, y: square.y + y * scale };
 }
+
+/** Scrolls vertically by `distance` CSS pixels. Returns false when the view is already at its end. */
+export function scrollView(view: Locator, distance: number): Promise<boolean> {
+  return view.evaluate((element, offsetChange) => {
+    const previousOffset = element.scrollTop;
+    element.scrollTop += offsetChange;
+    return element.scrollTop !== previousOffset;
+  }, distance);
+}
