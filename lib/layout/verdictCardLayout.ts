@@ -20,7 +20,8 @@ const MIN_LARGE_HEIGHT = 340;
 const MIN_TWO_COLUMN_WIDTH = 520;
 const SIDE_COLUMN_FRACTION = 0.4;
 /** At font scale 1. The list scrolls where wrapped text exceeds these. */
-const ROW_HEIGHTS = { advice: 64, passedChecks: 27, footer: 60, summary: 68 };
+const ROW_HEIGHTS = { advice: 64, passedChecks: 27, footer: 60 };
+const SUMMARY_HEIGHTS = { min: 68, max: 120 };
 const MIN_COMPARISON_HEIGHT = 96;
 
 /** `adviceCount` is 0 for a ○. */
@@ -47,7 +48,8 @@ export function getVerdictCardLayout(
     return { ...metrics, comparisonPosition: 'side', comparisonSize, hasFooter };
   }
   if (freeHeight < MIN_COMPARISON_HEIGHT) {
-    const comparisonSize = { width, height: ROW_HEIGHTS.summary };
+    const { min, max } = SUMMARY_HEIGHTS;
+    const comparisonSize = { width, height: Math.max(min, Math.min(max, height - listSpace)) };
     return { ...metrics, comparisonPosition: 'heading', comparisonSize, hasFooter: false };
   }
   // The comparison is two squares side by side, so it needs about half of its width.

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../../constants/theme';
 import { useFontScale } from '../../../hooks/useFontScale';
 import type { WritingSession } from '../../../hooks/useWritingSession';
 import type { Size } from '../../../lib/layout/rect';
@@ -14,7 +15,7 @@ interface VerdictSummaryRowProps extends Size {
 }
 
 /** The width of the longest heading at each size. */
-const HEADING_WIDTHS = { regular: 204, compact: 184 };
+const HEADING_WIDTHS = { regular: 208, compact: 192 };
 const MIN_REGULAR_SIZE = { width: 300, height: 44 };
 
 /** The heading with a small comparison beside it. */
@@ -39,6 +40,6 @@ export function VerdictSummaryRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   heading: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { practiceStrings } from '../../../constants/strings/practice';
@@ -29,6 +29,9 @@ const REGULAR_WIDTHS = { icon: 56, text: 76 };
 const COMPACT_HEIGHTS = { icon: 24, text: 33 };
 /** Width of the main button relative to the others in a shared row. */
 const MAIN_BUTTON_FLEX = 1.35;
+
+/** A lift-off changes no prop of a tool button. */
+const ToolButton = memo(Button);
 
 function getTools(session: WritingSession, hasShowOrder: boolean): ButtonAction[] {
   const disabled = session.strokes.length === 0 || session.isLocked;
@@ -89,7 +92,7 @@ export function WritingButtons({
     <View style={[styles.fill, { gap }]}>
       <View style={rowStyle}>
         {tools.map(({ icon, ...tool }, index) => (
-          <Button
+          <ToolButton
             key={index}
             {...tool}
             icon={hasIcons ? icon : undefined}

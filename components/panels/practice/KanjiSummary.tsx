@@ -17,14 +17,20 @@ interface KanjiSummaryProps extends Size {
 }
 
 const GLYPH_HEIGHT_FRACTION = 0.76;
-const MIN_LARGE_HEIGHT = 65;
+/** The first row whose `minHeight` the summary meets, at font scale 1, applies. */
+const READING_SIZES = [
+  { minHeight: 65, size: 'title' },
+  { minHeight: 40, size: 'label' },
+] as const;
 
 /** The character with its elementary-school readings, stroke count and radical. */
 export function KanjiSummary({ kanji, width, height }: KanjiSummaryProps): ReactElement {
   const glyphSize = Math.round(GLYPH_HEIGHT_FRACTION * height);
-  const readingSize = height >= MIN_LARGE_HEIGHT ? 'title' : 'label';
+  const fontScale = useFontScale();
+  const readingSize =
+    READING_SIZES.find(({ minHeight }) => height >= minHeight * fontScale)?.size ?? 'small';
   const textWidth = width - glyphSize - spacing.md;
-  const characterWidth = textSizes[readingSize].fontSize * useFontScale();
+  const characterWidth = textSizes[readingSize].fontSize * fontScale;
   const readings = selectHeaderReadings(kanji, textWidth / characterWidth);
 
   return (
