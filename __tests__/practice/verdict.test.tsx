@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
 import { StrokeAnimation } from '../../components/domain/glyph/StrokeAnimation';
@@ -18,6 +18,11 @@ const SWAPPED_STROKES = swapStrokes(CORRECT_STROKES, 1);
 
 function queryMark() {
   return screen.queryByRole('img', { name: /Pass|Fail/ });
+}
+
+function resizeToPhone() {
+  const layout = { width: 360, height: 590 };
+  fireEvent(screen.getByTestId('writing-square'), 'layout', { nativeEvent: { layout } });
 }
 
 describe('a pass', () => {
@@ -100,6 +105,16 @@ describe('a fail', () => {
     expect(screen.UNSAFE_queryByType(StrokeAnimation)).toBeNull();
   });
 
+  test('shows one error at a time on a phone', async () => {
+    await openPractice('寸', [1]);
+    await checkStrokes(SWAPPED_STROKES);
+    resizeToPhone();
+
+    await pressControl(/More/);
+
+    expect(screen.getByText(/画目に書くよ/)).toHaveTextContent('この線は 1画目に書くよ');
+  });
+
   test('is cleared with its ink by Try again', async () => {
     await openPractice('寸');
     await checkStrokes(SWAPPED_STROKES);
@@ -153,6 +168,23 @@ describe('a verdict', () => {
     await checkStrokes(CORRECT_STROKES.slice(2));
 
     expect(queryMark()).toHaveAccessibleName(/○/);
+  });
+
+  test('is cleared with its ink by a progress reset', async () => {
+    // A reset selects Step 1 of the first kanji, so here neither changes.
+    await openPractice('胃');
+    await checkStrokes(CORRECT_STROKES.slice(0, 1));
+
+    await pressControl(/Settings/, 'tab');
+    await pressControl(/Reset all progress/);
+    const holdButton = screen.getByRole('button', { name: /Hold/ });
+    const [{ name: actionName }] = holdButton.props.accessibilityActions;
+    fireEvent(holdButton, 'accessibilityAction', { nativeEvent: { actionName } });
+    await advanceTime(100);
+    await pressControl(/Close/);
+    await pressControl(/Practice/, 'tab');
+
+    expect(getWrittenStrokeCount()).toBe(0);
   });
 
   test('is dismissed by a settings change, which keeps the ink', async () => {

@@ -1,10 +1,10 @@
 import type { GradingError, Verdict } from '../../types/grading';
 import type { InkStroke } from '../../types/ink';
 
-export const MAX_STROKE_COUNT = 60;
+const MAX_STROKE_COUNT = 60;
 
 /** Why the latest stroke left no ink. */
-export type CaptureNotice = 'secondTouch' | 'strokeLimit';
+type CaptureNotice = 'secondTouch' | 'strokeLimit';
 
 export interface WritingState {
   strokes: InkStroke[];
