@@ -1,3 +1,5 @@
+import { memoize } from 'micro-memoize';
+
 import type { Kanji } from '../../types/kanji';
 import type { Stroke } from '../../types/stroke';
 
@@ -14,14 +16,20 @@ interface PackedStroke extends Omit<Stroke, 'points'> {
   yValues: number[];
 }
 
+/** Bounds the heap: parsed strokes take about 38 KB a kanji, and keep their drawn paths alive. */
+const CACHED_KANJI_COUNT = 12;
+
+const parseStrokes = memoize(
+  (strokesJson: string) => (JSON.parse(strokesJson) as PackedStroke[]).map(unpackStroke),
+  { maxSize: CACHED_KANJI_COUNT },
+);
+
 export function packKanji({ strokes, ...fields }: Kanji): PackedKanji {
   return { ...fields, strokesJson: JSON.stringify(strokes.map(packStroke)) };
 }
 
 export function unpackKanji({ strokesJson, ...fields }: PackedKanji): Kanji {
-  let strokes: Stroke[] | undefined;
-  const getStrokes = (): Stroke[] =>
-    (strokes ??= (JSON.parse(strokesJson) as PackedStroke[]).map(unpackStroke));
+  const getStrokes = (): Stroke[] => parseStrokes(strokesJson);
   // Not a getter beside a spread: Babel compiles that to `Object.assign`, which would call it.
   return Object.defineProperty(fields as Kanji, 'strokes', { enumerable: true, get: getStrokes });
 }
