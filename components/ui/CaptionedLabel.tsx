@@ -57,6 +57,6 @@ export function CaptionedLabel({
 }
 
 const styles = StyleSheet.create({
-  container: { flexShrink: 1 },
+  container: { flexShrink: 1, maxWidth: '100%' },
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
 });
