@@ -75,7 +75,7 @@ export const verdictStrings = {
   model: 'お手本',
   comparisonLabel: 'あなたの字とお手本',
   demonstration: { text: 'お手本を見てみる？', caption: 'Watch the model' },
-  demonstrationMessage: '書くところを 1画ずつ見せるよ',
+  demonstrationMessage: '1画ずつ 書いて見せるよ',
   formatNextPage: (page: number, pageCount: number): string =>
     `次を見る More ${page} / ${pageCount}`,
 };

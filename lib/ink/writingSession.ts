@@ -1,7 +1,7 @@
 import type { GradingError, Verdict } from '../../types/grading';
 import type { InkStroke } from '../../types/ink';
 
-const MAX_STROKE_COUNT = 60;
+export const MAX_STROKE_COUNT = 60;
 
 /** Why the latest stroke left no ink. */
 type CaptureNotice = 'secondTouch' | 'strokeLimit';

@@ -5,6 +5,7 @@ import { colors, type Palette, radii, spacing } from '../../../constants/theme';
 import { useFontScale } from '../../../hooks/useFontScale';
 import type { Label } from '../../../types/label';
 import { AppText } from '../../ui/AppText';
+import { CaptionedLabel } from '../../ui/CaptionedLabel';
 import { FittedText } from '../../ui/FittedText';
 import { Icon } from '../../ui/Icon';
 import { PressableSurface } from '../../ui/PressableSurface';
@@ -48,12 +49,16 @@ export function AdviceRow({ advice, height }: AdviceRowProps): ReactElement {
     >
       {badge}
       <View style={styles.text}>
-        <FittedText size={isCompact ? 'small' : 'label'} font="bold">
-          {title.text}{' '}
-          <AppText size={isCompact ? 'caption' : 'small'} color={colors.textMuted}>
-            {title.caption}
-          </AppText>
-        </FittedText>
+        {isCompact ? (
+          <FittedText size="small" font="bold">
+            {title.text}{' '}
+            <AppText size="caption" color={colors.textMuted}>
+              {title.caption}
+            </AppText>
+          </FittedText>
+        ) : (
+          <CaptionedLabel label={title} layout="inline" />
+        )}
         <FittedText size={isCompact ? 'small' : 'body'} numberOfLines={isCompact ? 1 : 2}>
           {message}
         </FittedText>
