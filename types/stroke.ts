@@ -18,8 +18,8 @@ export interface Junction {
   end: StrokeEnd;
   /** 1-based index of the other stroke. */
   strokeIndex: number;
-  /** Length by which the end may pass the other stroke before the tolerance applies. */
-  allowance: number;
+  /** Length by which the model itself passes the other stroke. */
+  protrusion: number;
   /** Whether the other stroke also ends there. */
   isCorner: boolean;
 }

@@ -9,7 +9,8 @@ import {
   interpolatePoint,
   resamplePolyline,
 } from '../../lib/geometry/polyline';
-import type { Point } from '../../types/geometry';
+import { IDENTITY_TRANSFORM, transformPoint } from '../../lib/geometry/transform';
+import type { AffineTransform, Point } from '../../types/geometry';
 import type { InkStroke } from '../../types/ink';
 import { traceStroke } from './traceKanji';
 
@@ -95,9 +96,10 @@ export function extendStroke(
       stroke[tailIndex],
       -length / getDistance(stroke[tailIndex], end),
     );
+    const addedMs = ((end.t - stroke[0].t) * length) / getPolylineLength(stroke);
     const tail = stroke
       .slice(tailIndex + 1)
-      .map(({ t, x, y }) => ({ t, x: x + newEnd.x - end.x, y: y + newEnd.y - end.y }));
+      .map(({ t, x, y }) => ({ t: t + addedMs, x: x + newEnd.x - end.x, y: y + newEnd.y - end.y }));
     return [...stroke.slice(0, tailIndex + 1), ...tail];
   });
 }
@@ -136,4 +138,27 @@ export function appendDwell(strokes: InkStroke[], strokeIndex: number, dwellMs =
     const end = stroke[stroke.length - 1];
     return [...stroke, { ...end, t: end.t + dwellMs }];
   });
+}
+
+/** Lifts the pen halfway along a stroke. */
+export function splitStroke(strokes: InkStroke[], strokeIndex: number): InkStroke[] {
+  return strokes.flatMap((stroke, index) => {
+    if (index !== strokeIndex - 1) return [stroke];
+    const halfLength = getPolylineLength(stroke) / 2;
+    const splitIndex = stroke.findIndex(
+      (_, count) => getPolylineLength(stroke.slice(0, count + 1)) >= halfLength,
+    );
+    return [stroke.slice(0, splitIndex), stroke.slice(splitIndex)];
+  });
+}
+
+/** Scales, slants or moves the whole character. The timing does not change. */
+export function transformInk(
+  strokes: InkStroke[],
+  transform: Partial<AffineTransform>,
+): InkStroke[] {
+  const fullTransform = { ...IDENTITY_TRANSFORM, ...transform };
+  return strokes.map((stroke) =>
+    stroke.map((sample) => ({ t: sample.t, ...transformPoint(sample, fullTransform) })),
+  );
 }

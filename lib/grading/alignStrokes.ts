@@ -1,4 +1,5 @@
 import type { AffineTransform, Point } from '../../types/geometry';
+import { getMedian } from '../geometry/getMedian';
 import { getDistance } from '../geometry/polyline';
 import { getScale, IDENTITY_TRANSFORM } from '../geometry/transform';
 import { compareSignatures, type StrokePair } from './assignStrokes';
@@ -15,14 +16,10 @@ export interface Alignment extends Match {
   fitLocally: (modelIndex: number) => AffineTransform;
 }
 
-export function getMedian(values: number[]): number {
-  const sorted = values.slice().sort((first, second) => first - second);
-  return sorted[Math.floor((sorted.length - 1) / 2)];
-}
-
-/** A stroke far off the writer's typical residual must not pull the model toward itself. */
-function getInlierWeights(residuals: number[], outlierFactor: number): number[] {
-  const limit = ALIGNMENT_THRESHOLDS.minOutlierResidual + outlierFactor * getMedian(residuals);
+/** A stroke far above the writer's typical residual must not pull the model toward itself. */
+function getInlierWeights(residuals: number[]): number[] {
+  const { minOutlierResidual, outlierFactor } = ALIGNMENT_THRESHOLDS;
+  const limit = Math.max(minOutlierResidual, outlierFactor * getMedian(residuals));
   return residuals.map((residual) => 1 / (1 + (residual / limit) ** 4));
 }
 
@@ -30,8 +27,12 @@ function getInlierWeights(residuals: number[], outlierFactor: number): number[] 
 function getSizeResiduals({ ink, model }: Signatures, pairs: StrokePair[]): number[] {
   const inkSizes = pairs.map(({ inkIndex }) => Math.sqrt(ink[inkIndex].variance));
   const modelSizes = pairs.map(({ modelIndex }) => Math.sqrt(model[modelIndex].variance));
-  const scale = getMedian(inkSizes.map((size, index) => size / modelSizes[index]));
-  return inkSizes.map((size, index) => Math.abs(size - scale * modelSizes[index]));
+  const getResiduals = (scale: number): number[] =>
+    inkSizes.map((size, index) => Math.abs(size - scale * modelSizes[index]));
+  const ratios = inkSizes.map((size, index) => size / modelSizes[index]);
+  // Least median of residuals: the scale is the ratio that most strokes agree with.
+  const medians = ratios.map((ratio) => getMedian(getResiduals(ratio)));
+  return getResiduals(ratios[medians.indexOf(Math.min(...medians))]);
 }
 
 function getDistances({ ink, model }: Signatures, { pairs, modelToInk }: Match): number[] {
@@ -54,36 +55,26 @@ export function alignTracing(inkPaths: Point[][], modelPaths: Point[][]): Alignm
 
 /** Assigns strokes that were written from memory, and fits the model to them. */
 export function alignFreehand(inkPaths: Point[][], modelPaths: Point[][]): Alignment {
-  const { sizeOutlierFactor, distanceOutlierFactor, neighbourRadius, minNeighbourWeight } =
-    ALIGNMENT_THRESHOLDS;
+  const { neighbourRadius, globalWeight } = ALIGNMENT_THRESHOLDS;
   const signatures = createSignatures(inkPaths, modelPaths);
   const { pairs, modelToInk: prior } = matchAnywhere(signatures);
   const moments = pairs.map((pair) => measureMoments(signatures, pair));
-  const sizeWeights = getInlierWeights(getSizeResiduals(signatures, pairs), sizeOutlierFactor);
+  const sizeWeights = getInlierWeights(getSizeResiduals(signatures, pairs));
   const modelToInk = fitTransform(moments, sizeWeights, prior);
 
   const distances = getDistances(signatures, { pairs, modelToInk });
-  const inlierWeights = getInlierWeights(distances, distanceOutlierFactor);
+  const inlierWeights = getInlierWeights(distances);
   const centroids = pairs.map(({ modelIndex }) => signatures.model[modelIndex].centroid);
   const fitLocally = (modelIndex: number): AffineTransform => {
     const centre = signatures.model[modelIndex].centroid;
     const weights = centroids.map((centroid, index) => {
       const distance = getDistance(centre, centroid) / neighbourRadius;
-      return inlierWeights[index] * (minNeighbourWeight + Math.exp(-0.5 * distance * distance));
+      return (
+        inlierWeights[index] * (globalWeight / pairs.length + Math.exp(-0.5 * distance * distance))
+      );
     });
     return fitTransform(moments, weights, modelToInk);
   };
   const typicalDeviation = getMedian(distances) / getScale(modelToInk);
   return { pairs, modelToInk, isFromMemory: true, typicalDeviation, fitLocally };
-}
-
-/** The assignment pairs up whatever is left over, such as a stray line and a forgotten stroke. */
-export function isPlausiblePair(
-  { inkIndex, modelIndex, distance }: StrokePair,
-  { modelToInk }: Alignment,
-): boolean {
-  return (
-    inkIndex === modelIndex ||
-    distance <= ALIGNMENT_THRESHOLDS.maxPairDistance * getScale(modelToInk)
-  );
 }

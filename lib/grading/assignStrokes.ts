@@ -8,8 +8,6 @@ import { ALIGNMENT_THRESHOLDS } from './thresholds';
 interface Comparison {
   /** RMS distance between corresponding points, in the direction that fits better. */
   distance: number;
-  /** The same after moving both centroids to the origin. */
-  centredDistance: number;
   cost: number;
   isReversed: boolean;
 }
@@ -42,19 +40,26 @@ export function compareSignatures(ink: Signature, model: Signature): Comparison 
   const offset = getDistance(ink.centroid, model.centroid);
   const distance = Math.sqrt(centredSquare + offset * offset);
   const centredDistance = Math.sqrt(centredSquare);
-  // Form counts twice, because writers vary a stroke's position more than its form.
-  const dissimilarity = distance + centredDistance;
-  return { distance, centredDistance, cost: dissimilarity * dissimilarity, isReversed };
+  const dissimilarity = distance + ALIGNMENT_THRESHOLDS.formWeight * centredDistance;
+  // The square is capped, so that a stray stroke cannot displace well-matched ones.
+  const cost = Math.min(dissimilarity, ALIGNMENT_THRESHOLDS.maxDissimilarity) ** 2 + dissimilarity;
+  return { distance, cost, isReversed };
 }
 
 /** Returns the pairs of minimum total cost, in written order. */
 export function assignStrokes(ink: Signature[], model: Signature[]): StrokePair[] {
-  const costs = ink.map((inkStroke) =>
-    model.map((modelStroke) => compareSignatures(inkStroke, modelStroke).cost),
+  // Each missing or extra stroke shifts the strokes after it by one index.
+  const minShift = Math.min(model.length - ink.length, 0);
+  const maxShift = Math.max(model.length - ink.length, 0);
+  const costs = ink.map((inkStroke, inkIndex) =>
+    model.map((modelStroke, modelIndex) => {
+      const { cost } = compareSignatures(inkStroke, modelStroke);
+      const shift = modelIndex - inkIndex;
+      return shift >= minShift && shift <= maxShift
+        ? cost * ALIGNMENT_THRESHOLDS.inOrderDiscount
+        : cost;
+    }),
   );
-  if (ink.length === model.length) {
-    costs.forEach((row, index) => (row[index] *= ALIGNMENT_THRESHOLDS.inOrderDiscount));
-  }
   return munkres(costs)
     .map(([inkIndex, modelIndex]) => ({
       inkIndex,

@@ -1,28 +1,29 @@
 import { STROKE_POINT_COUNT } from '../../constants/grid';
 import type { Point } from '../../types/geometry';
 import type { GradingError } from '../../types/grading';
-import { getMeanDistance, resamplePolyline } from '../geometry/polyline';
+import { getCentroid, getMeanDistance, resamplePolyline } from '../geometry/polyline';
+import { getScale, invertTransform, transformPoints } from '../geometry/transform';
+import { subtractPoints } from '../geometry/vector';
 import type { StrokePair } from './assignStrokes';
+import type { Match } from './matchStrokes';
 import { ALIGNMENT_THRESHOLDS, TOLERANCES } from './thresholds';
 
-interface CountResult {
+export interface CountResult {
   extraErrors: GradingError[];
   missingErrors: GradingError[];
   /** The pairs that remain to be checked. */
   pairs: StrokePair[];
 }
 
-interface CountError {
-  error: GradingError;
-  /** The pair whose misfit this error explains: two strokes written as one, or one as two. */
-  explainedPair?: StrokePair;
+function centrePath(path: Point[]): Point[] {
+  const points = resamplePolyline(path, STROKE_POINT_COUNT);
+  const centroid = getCentroid(points);
+  return points.map((point) => subtractPoints(point, centroid));
 }
 
+/** Disregards position, since a joined or split stroke distorts the alignment around it. */
 function comparePaths(first: Point[], second: Point[]): number {
-  return getMeanDistance(
-    resamplePolyline(first, STROKE_POINT_COUNT),
-    resamplePolyline(second, STROKE_POINT_COUNT),
-  );
+  return getMeanDistance(centrePath(first), centrePath(second));
 }
 
 /** Tests whether `whole` resembles two consecutive `parts` together more than its partner alone. */
@@ -42,56 +43,67 @@ function isJoinOf(
   );
 }
 
-function describeMissing(
-  modelIndex: number,
-  pairs: StrokePair[],
-  ink: Point[][],
-  model: Point[][],
-): CountError {
-  const error: GradingError = {
-    strokeIndex: modelIndex + 1,
-    kind: 'missing',
-    modelStrokeIndex: modelIndex + 1,
-  };
-  const joined = pairs.find((pair) =>
-    isJoinOf(ink[pair.inkIndex], model, pair.modelIndex, modelIndex),
+function listUnassigned(count: number, assignedIndices: number[]): number[] {
+  return Array.from({ length: count }, (_, index) => index).filter(
+    (index) => !assignedIndices.includes(index),
   );
-  if (!joined) return { error };
+}
+
+function createMissingError(modelIndex: number, joined?: StrokePair): GradingError {
+  const strokeIndex = modelIndex + 1;
+  if (!joined) return { strokeIndex, kind: 'missing', modelStrokeIndex: strokeIndex };
   const modelStrokeIndex = Math.max(joined.modelIndex, modelIndex) + 1;
-  return { error: { ...error, modelStrokeIndex, detail: 'joined' }, explainedPair: joined };
+  return { strokeIndex, kind: 'missing', modelStrokeIndex, detail: 'joined' };
 }
 
-function describeExtra(
-  inkIndex: number,
-  pairs: StrokePair[],
-  ink: Point[][],
+function createExtraError(inkIndex: number, split?: StrokePair): GradingError {
+  const strokeIndex = inkIndex + 1;
+  if (!split) return { strokeIndex, kind: 'extra' };
+  return { strokeIndex, kind: 'extra', modelStrokeIndex: split.modelIndex + 1, detail: 'split' };
+}
+
+/** Returns an error for each written stroke and each model stroke without a partner. */
+export function checkCount(
+  { pairs, modelToInk }: Match,
+  inkPaths: Point[][],
   model: Point[][],
-): CountError {
-  const error: GradingError = { strokeIndex: inkIndex + 1, kind: 'extra' };
-  const split = pairs.find((pair) =>
-    isJoinOf(model[pair.modelIndex], ink, pair.inkIndex, inkIndex),
+): CountResult {
+  const inkToModel = invertTransform(modelToInk);
+  const ink = inkPaths.map((path) => transformPoints(path, inkToModel));
+  const missingIndices = listUnassigned(
+    model.length,
+    pairs.map(({ modelIndex }) => modelIndex),
   );
-  if (!split) return { error };
-  return {
-    error: { ...error, modelStrokeIndex: split.modelIndex + 1, detail: 'split' },
-    explainedPair: split,
-  };
-}
+  const extraIndices = listUnassigned(
+    ink.length,
+    pairs.map(({ inkIndex }) => inkIndex),
+  );
+  const joinedPairs = missingIndices.map((index) =>
+    pairs.find(({ inkIndex, modelIndex }) => isJoinOf(ink[inkIndex], model, modelIndex, index)),
+  );
+  const splitPairs = extraIndices.map((index) =>
+    pairs.find(({ inkIndex, modelIndex }) => isJoinOf(model[modelIndex], ink, inkIndex, index)),
+  );
+  const wholePairs = pairs.filter(
+    (pair) => !joinedPairs.includes(pair) && !splitPairs.includes(pair),
+  );
 
-/** Returns an error for each stroke without a partner. `ink` is in the model's coordinates. */
-export function checkCount(pairs: StrokePair[], ink: Point[][], model: Point[][]): CountResult {
-  const inkIndices = new Set(pairs.map(({ inkIndex }) => inkIndex));
-  const modelIndices = new Set(pairs.map(({ modelIndex }) => modelIndex));
-  const extra = ink.flatMap((_, index) =>
-    inkIndices.has(index) ? [] : describeExtra(index, pairs, ink, model),
+  // The assignment pairs up whatever is left over, such as a stray line and a forgotten stroke.
+  const maxDistance = ALIGNMENT_THRESHOLDS.maxPairDistance * getScale(modelToInk);
+  const falsePairs = wholePairs.filter(
+    ({ inkIndex, modelIndex, distance }) => inkIndex !== modelIndex && distance > maxDistance,
   );
-  const missing = model.flatMap((_, index) =>
-    modelIndices.has(index) ? [] : describeMissing(index, pairs, ink, model),
-  );
-  const explainedPairs = new Set([...extra, ...missing].map(({ explainedPair }) => explainedPair));
   return {
-    extraErrors: extra.map(({ error }) => error),
-    missingErrors: missing.map(({ error }) => error),
-    pairs: pairs.filter((pair) => !explainedPairs.has(pair)),
+    pairs: wholePairs.filter((pair) => !falsePairs.includes(pair)),
+    extraErrors: [
+      ...extraIndices.map((inkIndex, rank) => createExtraError(inkIndex, splitPairs[rank])),
+      ...falsePairs.map(({ inkIndex }) => createExtraError(inkIndex)),
+    ],
+    missingErrors: [
+      ...missingIndices.map((modelIndex, rank) =>
+        createMissingError(modelIndex, joinedPairs[rank]),
+      ),
+      ...falsePairs.map(({ modelIndex }) => createMissingError(modelIndex)),
+    ],
   };
 }

@@ -35,7 +35,7 @@ function isWithinTolerances(
   );
 }
 
-/** Enlarges a short stroke, and moves it toward the model by up to the writer's typical deviation. */
+/** Enlarges a short stroke and moves it toward the model, by at most the typical deviation. */
 function fitStroke(
   points: Point[],
   modelPoints: Point[],
@@ -59,17 +59,21 @@ export function checkDistance(
   { body, modelBody, trimmedBody, surplusLength }: Overlay,
   context: CheckContext,
 ): Finding | undefined {
-  if (getPolylineLength(body) < SHAPE_THRESHOLDS.minLengthRatio * getPolylineLength(modelBody))
-    return { kind: 'shape', detail: 'tooShort' };
+  const isStub =
+    -surplusLength > context.tolerances.endpointDistance &&
+    getPolylineLength(body) < SHAPE_THRESHOLDS.minLengthRatio * getPolylineLength(modelBody);
+  if (isStub) return { kind: 'shape', detail: 'tooShort' };
 
   const points = resamplePolyline(trimmedBody, STROKE_POINT_COUNT);
   const isNear = (candidate: Point[]): boolean => isWithinTolerances(candidate, modelBody, context);
-  if (isNear(points) || (context.isFromMemory && isNear(fitStroke(points, modelBody, context))))
+  if (isNear(points) || (context.isFromMemory && isNear(fitStroke(points, modelBody, context)))) {
     return undefined;
+  }
 
   const offset = getDistance(getCentroid(points), getCentroid(modelBody));
   const noticeableDistance = context.tolerances.meanDistance;
-  if (-surplusLength > Math.max(offset, noticeableDistance))
+  if (-surplusLength > Math.max(offset, noticeableDistance)) {
     return { kind: 'shape', detail: 'tooShort' };
+  }
   return offset > noticeableDistance ? { kind: 'shape', detail: 'displaced' } : { kind: 'shape' };
 }

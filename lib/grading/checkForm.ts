@@ -57,8 +57,9 @@ export function checkForm(
   if (isCornerCut || headsForHookTip(overlay, chord, modelChord)) {
     return { kind: 'shape', detail: 'cornerExpected' };
   }
-  if (!overlay.model.hook && lacksCornerOf(modelChord, chord, minWrittenCornerRatio))
+  if (!overlay.model.hook && lacksCornerOf(modelChord, chord, minWrittenCornerRatio)) {
     return { kind: 'shape', detail: 'cornerUnexpected' };
+  }
 
   // In handwriting a dot may be upright, oblique or flat.
   const isSlantFree = isFromMemory && isDot(modelChord);

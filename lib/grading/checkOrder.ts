@@ -1,5 +1,5 @@
-import type { GradingError } from '../../types/grading';
 import type { StrokePair } from './assignStrokes';
+import type { CountResult } from './checkCount';
 
 /** For each value, returns the length of the longest increasing subsequence that ends with it. */
 function getRunLengths(values: number[]): number[] {
@@ -20,7 +20,7 @@ function getRunLengths(values: number[]): number[] {
  * Returns the pairs that are out of sequence. A stroke written too early or too late shifts the
  * strokes in between; those lie on every longest increasing subsequence, and are not marked.
  */
-export function findMisorderedPairs(pairs: StrokePair[]): StrokePair[] {
+function findOutOfSequence(pairs: StrokePair[]): StrokePair[] {
   const sequence = pairs.map(({ modelIndex }) => modelIndex);
   const sorted = sequence.slice().sort((first, second) => first - second);
   if (sequence.every((modelIndex, rank) => modelIndex === sorted[rank])) return [];
@@ -40,14 +40,16 @@ export function findMisorderedPairs(pairs: StrokePair[]): StrokePair[] {
   );
 }
 
-/** Returns the newest pair of an unfinished character when the stroke before it is not written. */
-export function findSkippingPair(
-  pairs: StrokePair[],
-  missingErrors: GradingError[],
-): StrokePair | undefined {
-  return pairs
-    .slice(-1)
-    .find(({ modelIndex }) =>
-      missingErrors.some(({ strokeIndex, detail }) => strokeIndex === modelIndex && !detail),
-    );
+/** In an unfinished character, the newest stroke is also early when it follows an unwritten one. */
+export function findMisorderedPairs(
+  { pairs, missingErrors }: CountResult,
+  isUnfinished: boolean,
+): StrokePair[] {
+  const outOfSequence = findOutOfSequence(pairs);
+  const isEarly = (pair: StrokePair): boolean =>
+    isUnfinished &&
+    pair === pairs[pairs.length - 1] &&
+    // `strokeIndex` is 1-based, so it equals the 0-based index of the stroke after it.
+    missingErrors.some(({ strokeIndex, detail }) => strokeIndex === pair.modelIndex && !detail);
+  return pairs.filter((pair) => outOfSequence.includes(pair) || isEarly(pair));
 }

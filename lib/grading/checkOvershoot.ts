@@ -1,4 +1,5 @@
 import type { BoundingBox, Point } from '../../types/geometry';
+import type { Junction } from '../../types/stroke';
 import { extendPolyline, orderFromEnd } from '../geometry/polylineEnds';
 import type { CheckContext, Finding, NeighbourPaths } from './checkContext';
 import { measureProtrusion } from './measureProtrusion';
@@ -22,10 +23,11 @@ function getBoundaryExcess({ body, model, surplusLength, overrun }: Overlay): nu
 
 /** A stroke is too long only when it stands out from the writer's own variation. */
 function getMemoryMargin({ isFromMemory, typicalDeviation }: CheckContext): number {
-  const { minMemoryMargin, maxMemoryMargin, marginPerDeviation } = OVERSHOOT_THRESHOLDS;
-  return isFromMemory
-    ? Math.min(minMemoryMargin + marginPerDeviation * typicalDeviation, maxMemoryMargin)
-    : 0;
+  if (!isFromMemory) return 0;
+  const { minMemoryMargin, maxMemoryMargin, neatDeviation, marginPerDeviation } =
+    OVERSHOOT_THRESHOLDS;
+  const addedMargin = marginPerDeviation * Math.max(typicalDeviation - neatDeviation, 0);
+  return Math.min(minMemoryMargin + addedMargin, maxMemoryMargin);
 }
 
 /** Finds a stroke or hook that runs too far into free space. */
@@ -40,20 +42,29 @@ export function checkBoundary(overlay: Overlay, context: CheckContext): Finding 
     : undefined;
 }
 
+function getJunctionExcess(
+  { path, scale, overrun }: Overlay,
+  { end, protrusion, isCorner }: Junction,
+  otherPath: Point[],
+): number {
+  const { inkAllowance, cornerAllowance, maxCornerGap } = OVERSHOOT_THRESHOLDS;
+  const limit = isCorner ? extendPolyline(otherPath, maxCornerGap * scale) : otherPath;
+  const allowance = Math.max(
+    protrusion + inkAllowance / scale,
+    isCorner ? cornerAllowance - overrun[end] : 0,
+  );
+  return measureProtrusion(orderFromEnd(path, end), limit) / scale - allowance;
+}
+
 /** Finds an end that passes the child's own version of the stroke at which the model stops. */
 export function checkJunctions(
-  { path, model, scale }: Overlay,
+  overlay: Overlay,
   neighbours: NeighbourPaths,
   { tolerances }: CheckContext,
 ): Finding | undefined {
-  const { maxCornerGap } = OVERSHOOT_THRESHOLDS;
-  const isPastJunction = model.junctions.some(({ end, strokeIndex, allowance, isCorner }) => {
-    const otherPath = neighbours.get(strokeIndex);
-    if (!otherPath) return false;
-    const limit = isCorner ? extendPolyline(otherPath, maxCornerGap * scale) : otherPath;
-    return (
-      measureProtrusion(orderFromEnd(path, end), limit) / scale - allowance > tolerances.overshoot
-    );
+  const isPastJunction = overlay.model.junctions.some((junction) => {
+    const otherPath = neighbours.get(junction.strokeIndex);
+    return otherPath && getJunctionExcess(overlay, junction, otherPath) > tolerances.overshoot;
   });
   return isPastJunction ? { kind: 'overshoot', detail: 'pastJunction' } : undefined;
 }

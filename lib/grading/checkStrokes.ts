@@ -18,7 +18,7 @@ export function createStrokeError(
   return { strokeIndex: inkIndex + 1, modelStrokeIndex: modelIndex + 1, ...finding };
 }
 
-/** Returns the first error of each pair, in the order direction, shape, overshoot, ending. */
+/** Returns the first error of each pair. A stroke is checked alone, then against the others. */
 export function checkStrokes(
   { kanji, settings }: GradingInput,
   written: WrittenStroke[],
@@ -33,13 +33,14 @@ export function checkStrokes(
   const overlays = pairs.map(({ inkIndex, modelIndex }) =>
     overlayStroke(written[inkIndex], kanji.strokes[modelIndex], fitLocally(modelIndex)),
   );
-  const ownFindings = overlays.map((overlay, index): Finding | undefined =>
-    pairs[index].isReversed
-      ? { kind: 'direction' }
-      : (checkForm(overlay, context) ??
-        checkDistance(overlay, context) ??
-        (settings.overshootCheck ? checkBoundary(overlay, context) : undefined)),
-  );
+  const ownFindings = overlays.map((overlay, index): Finding | undefined => {
+    if (pairs[index].isReversed) return { kind: 'direction' };
+    return (
+      checkForm(overlay, context) ??
+      checkDistance(overlay, context) ??
+      (settings.overshootCheck ? checkBoundary(overlay, context) : undefined)
+    );
+  });
   // A wrong stroke is no limit for others: one mistake must not mark the strokes that it meets.
   const neighbours: NeighbourPaths = new Map(
     overlays

@@ -44,7 +44,7 @@ function findTail(
 
 /** The corner is the outermost point along the model corner's bisector, however round it is. */
 function findExpectedHook(points: InkStroke, { outward, side }: Hook): WrittenHook | undefined {
-  const { minFlickedLength, minStoppedLength, minAngle } = HOOK_THRESHOLDS;
+  const { minFlickedLength, minStoppedLength, minAngle, maxAngle } = HOOK_THRESHOLDS;
   const tail = findTail(points, 1, (point) => getDotProduct(point, outward));
   if (tail.length < (endsWithDwell(points) ? minStoppedLength : minFlickedLength)) return undefined;
   const approach = getApproachDirection(points, tail.cornerIndex);
@@ -54,11 +54,12 @@ function findExpectedHook(points: InkStroke, { outward, side }: Hook): WrittenHo
     points[findEarlierIndex(points, lastIndex, tail.length / 2)],
     points[lastIndex],
   );
-  const turnAngle = Math.max(
-    side * getAngle(approach, tail.direction),
-    side * getAngle(approach, tip),
-  );
-  return turnAngle > minAngle ? tail : undefined;
+  // After a short last leg the approach spans the corner before it, and the turn can pass 180°.
+  const isHookTurn = (direction: Point): boolean => {
+    const turnAngle = (side * getAngle(approach, direction) + 360) % 360;
+    return turnAngle > minAngle && turnAngle < maxAngle;
+  };
+  return isHookTurn(tail.direction) || isHookTurn(tip) ? tail : undefined;
 }
 
 /** Finds a hook to either side without a model. It must be too long to be a slip. */
@@ -70,8 +71,12 @@ export function findClearHook(points: readonly Point[]): WrittenHook | undefined
     getDistance(points[anchorIndex], point) + getDistance(point, end);
   const tail = findTail(points, anchorIndex, getDetour);
   const bodyLength = getDistance(points[0], points[tail.cornerIndex]);
-  if (tail.length < minUnexpectedLength || tail.length > Math.min(maxUnexpectedLength, bodyLength))
+  if (
+    tail.length < minUnexpectedLength ||
+    tail.length > Math.min(maxUnexpectedLength, bodyLength)
+  ) {
     return undefined;
+  }
   const turnAngle = getAngle(getApproachDirection(points, tail.cornerIndex), tail.direction);
   return Math.abs(turnAngle) > minAngle ? tail : undefined;
 }

@@ -1,11 +1,15 @@
 import type { GradingError, GradingInput, Verdict } from '../../types/grading';
-import { IDENTITY_TRANSFORM, invertTransform, transformPoints } from '../geometry/transform';
-import { alignFreehand, alignTracing, isPlausiblePair, type Alignment } from './alignStrokes';
+import { IDENTITY_TRANSFORM } from '../geometry/transform';
+import { alignFreehand, alignTracing, type Alignment } from './alignStrokes';
 import { checkCount } from './checkCount';
-import { findMisorderedPairs, findSkippingPair } from './checkOrder';
+import { findMisorderedPairs } from './checkOrder';
 import { isTooSmall } from './checkSize';
 import { checkStrokes, createStrokeError } from './checkStrokes';
 import { prepareInk, type WrittenStroke } from './prepareInk';
+
+function sortByStrokeIndex(errors: GradingError[]): GradingError[] {
+  return errors.slice().sort((first, second) => first.strokeIndex - second.strokeIndex);
+}
 
 function findErrors(
   input: GradingInput,
@@ -14,34 +18,21 @@ function findErrors(
 ): GradingError[] {
   const ink = written.map(({ path }) => path);
   const model = input.kanji.strokes.map(({ points }) => points);
-  if (!input.isInProgress && isTooSmall(alignment.pairs, ink, model))
+  if (!input.isInProgress && isTooSmall(alignment.pairs, ink, model)) {
     return [{ strokeIndex: 0, kind: 'tooSmall' }];
+  }
 
-  const inkToModel = invertTransform(alignment.modelToInk);
-  const { extraErrors, missingErrors, pairs } = checkCount(
-    alignment.pairs.filter((pair) => isPlausiblePair(pair, alignment)),
-    ink.map((path) => transformPoints(path, inkToModel)),
-    model,
-  );
+  const countResult = checkCount(alignment, ink, model);
   const isUnfinished = input.isInProgress || model.length - ink.length > 1;
-  const skippingPair = isUnfinished ? findSkippingPair(pairs, missingErrors) : undefined;
-  const misordered = new Set([
-    ...findMisorderedPairs(pairs),
-    ...(skippingPair ? [skippingPair] : []),
-  ]);
+  const misordered = findMisorderedPairs(countResult, isUnfinished);
+  const pairs = countResult.pairs.filter((pair) => !misordered.includes(pair));
 
   const inkErrors = [
-    ...[...misordered].map((pair) => createStrokeError(pair, { kind: 'order' })),
-    ...checkStrokes(input, written, {
-      ...alignment,
-      pairs: pairs.filter((pair) => !misordered.has(pair)),
-    }),
-    ...extraErrors,
+    ...misordered.map((pair) => createStrokeError(pair, { kind: 'order' })),
+    ...checkStrokes(input, written, { ...alignment, pairs }),
+    ...countResult.extraErrors,
   ];
-  return [
-    ...inkErrors.sort((first, second) => first.strokeIndex - second.strokeIndex),
-    ...missingErrors,
-  ];
+  return [...sortByStrokeIndex(inkErrors), ...sortByStrokeIndex(countResult.missingErrors)];
 }
 
 /**
@@ -52,11 +43,9 @@ export function gradeAttempt(input: GradingInput): Verdict {
   const written = prepareInk(input.strokes);
   const model = input.kanji.strokes.map(({ points }) => points);
   if (written.length === 0) {
-    return {
-      result: 'fail',
-      errors: checkCount([], [], model).missingErrors,
-      modelToInk: IDENTITY_TRANSFORM,
-    };
+    const modelToInk = IDENTITY_TRANSFORM;
+    const { missingErrors } = checkCount({ pairs: [], modelToInk }, [], model);
+    return { result: 'fail', errors: missingErrors, modelToInk };
   }
   const alignStrokes = input.step === 3 ? alignFreehand : alignTracing;
   const alignment = alignStrokes(

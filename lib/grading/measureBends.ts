@@ -31,16 +31,12 @@ export function hasCorner({ length, depth }: Chord, minDepthRatio: number): bool
   return depth > Math.max(minDepthRatio * length, SHAPE_THRESHOLDS.minCornerDepth);
 }
 
-/** Sums the turns of a stroke in degrees, without wobble and serifs. */
+/** Sums the turns of a stroke in degrees, without its wobble. */
 export function getTotalTurning(points: readonly Point[]): number {
-  const { bendTolerance, maxSerifLength } = SHAPE_THRESHOLDS;
-  const corners = simplifyPolyline(points, bendTolerance);
-  const ends = [corners[0], corners[corners.length - 1]];
+  const corners = simplifyPolyline(points, SHAPE_THRESHOLDS.bendTolerance);
   let turning = 0;
   for (let index = 1; index < corners.length - 1; index++) {
-    const isSerif = ends.some((end) => getDistance(end, corners[index]) < maxSerifLength);
-    if (!isSerif)
-      turning += Math.abs(getTurnAngle(corners[index - 1], corners[index], corners[index + 1]));
+    turning += Math.abs(getTurnAngle(corners[index - 1], corners[index], corners[index + 1]));
   }
   return turning;
 }

@@ -60,48 +60,52 @@ function getPauseMs(samples: InkStroke, msPerUnit: number): number {
   return pauseMs;
 }
 
-/** The pen may rest at the lift-off point, or rest and then slip as it lifts. */
-export function endsWithDwell(samples: InkStroke): boolean {
-  const { minDwellMs, liftOffLatencyMs, slipRadius } = ENDING_THRESHOLDS;
-  const isDwell = (stroke: InkStroke): boolean =>
-    getTimeWithin(stroke, INK_THRESHOLDS.noiseRadius) >= minDwellMs;
-  if (isDwell(samples)) return true;
+/** Returns the stroke as it was before the pen slipped in lifting. */
+function removeSlip(samples: InkStroke): InkStroke {
+  const { liftOffLatencyMs, slipRadius } = ENDING_THRESHOLDS;
   const liftOff = samples[samples.length - 1];
   let restIndex = samples.length - 1;
   while (restIndex > 0 && liftOff.t - samples[restIndex - 1].t <= liftOffLatencyMs) restIndex--;
-  return (
-    getDistance(samples[restIndex], liftOff) <= slipRadius &&
-    isDwell(samples.slice(0, restIndex + 1))
+  const isSlip = getDistance(samples[restIndex], liftOff) <= slipRadius;
+  return isSlip ? samples.slice(0, restIndex + 1) : samples;
+}
+
+export function endsWithDwell(samples: InkStroke): boolean {
+  return [samples, removeSlip(samples)].some(
+    (stroke) => getTimeWithin(stroke, INK_THRESHOLDS.noiseRadius) >= ENDING_THRESHOLDS.minDwellMs,
+  );
+}
+
+/** A pause is a dwell that slow movement cannot explain. */
+function endsWithPause(samples: InkStroke, meanMsPerUnit: number): boolean {
+  const { maxStopSpeedRatio, minDwellMs } = ENDING_THRESHOLDS;
+  return [samples, removeSlip(samples)].some(
+    (stroke) => getPauseMs(stroke, meanMsPerUnit / maxStopSpeedRatio) >= minDwellMs,
+  );
+}
+
+function keepsSpeed(samples: InkStroke, length: number, meanMsPerUnit: number): boolean {
+  const { finalFraction, minSweepSpeedRatio, minSweepWindow, slipRadius } = ENDING_THRESHOLDS;
+  const finalLength = Math.max(finalFraction * length, Math.min(minSweepWindow, length / 3));
+  // A right-falling sweep is taught as a halt and then a flick, which only its tip shows.
+  return [finalLength, slipRadius].some(
+    (distance) =>
+      getTimeWithin(samples, distance) <= (distance * meanMsPerUnit) / minSweepSpeedRatio,
   );
 }
 
 /** Measures the final speed of a stroke of at least two samples. */
 export function measureEnding({ samples, path }: WrittenStroke): EndingMeasurement {
-  const {
-    finalFraction,
-    maxStopSpeedRatio,
-    minSweepSpeedRatio,
-    minSweepWindow,
-    minDwellMs,
-    slipRadius,
-  } = ENDING_THRESHOLDS;
+  const { finalFraction, maxStopSpeedRatio } = ENDING_THRESHOLDS;
   const moving = removeLiftOffLatency(samples);
   const length = getPolylineLength(path);
   const durationMs = moving[moving.length - 1].t - moving[0].t;
-  const meanMsPerUnit = durationMs / length;
-
-  const stopDisplacement = getFinalDisplacement(moving, finalFraction * durationMs);
-  const hasSlowed = stopDisplacement < maxStopSpeedRatio * finalFraction * length;
-  // On a long stroke a pause lowers the final speed too little to show there.
-  const hasPaused = getPauseMs(samples, meanMsPerUnit / maxStopSpeedRatio) >= minDwellMs;
-  const sweepWindow = Math.max(finalFraction * length, Math.min(minSweepWindow, length / 3));
-  // A right-falling sweep is taught as a halt and then a flick, which only its tip shows.
-  const hasKeptSpeed = [sweepWindow, slipRadius].some(
-    (distance) =>
-      getTimeWithin(moving, distance) <= (distance * meanMsPerUnit) / minSweepSpeedRatio,
-  );
+  const finalDisplacement = getFinalDisplacement(moving, finalFraction * durationMs);
+  const hasSlowed = finalDisplacement < maxStopSpeedRatio * finalFraction * length;
+  // On a long stroke, a pause lowers the speed over the final length too little to show.
+  const hasPaused = endsWithPause(samples, durationMs / length);
   return {
-    isStop: hasSlowed || endsWithDwell(samples) || hasPaused,
-    isSweep: hasKeptSpeed && !hasPaused,
+    isStop: hasSlowed || hasPaused || endsWithDwell(samples),
+    isSweep: !hasPaused && keepsSpeed(moving, length, durationMs / length),
   };
 }

@@ -6,12 +6,13 @@ import { getScale, invertTransform, transformPoints } from '../geometry/transfor
 import { getDotProduct, subtractPoints } from '../geometry/vector';
 import { findHook } from './findHook';
 import { removeNoise, type WrittenStroke } from './prepareInk';
+import { removeSerifs } from './removeSerifs';
 
 /** A written stroke laid over its model stroke, and divided among the checks. */
 export interface Overlay {
   written: WrittenStroke;
   model: ModelStroke;
-  /** The written path without its hook. */
+  /** The written path without its hook and serifs. */
   path: Point[];
   /** Ink units per model unit. All fields below are in model units. */
   scale: number;
@@ -26,6 +27,15 @@ export interface Overlay {
   overrun: Record<StrokeEnd, number>;
   /** `body` without its overrun. */
   trimmedBody: Point[];
+}
+
+/** Returns the points of a model stroke without its hook. The point count does not change. */
+export function getModelBody({ points, hook }: ModelStroke): Point[] {
+  if (!hook) return points;
+  return resamplePolyline(
+    slicePolyline(points, 0, getPolylineLength(points) - hook.length),
+    points.length,
+  );
 }
 
 function getProtrusion(body: Point[], modelBody: Point[], end: StrokeEnd): number {
@@ -51,17 +61,17 @@ export function overlayStroke(
   model: ModelStroke,
   modelToInk: AffineTransform,
 ): Overlay {
-  const hook = findHook(written.samples, model);
-  const path = hook ? removeNoise(written.samples.slice(0, hook.cornerIndex + 1)) : written.path;
-  const body = transformPoints(path, invertTransform(modelToInk));
-  const modelLength = getPolylineLength(model.points) - (model.hook?.length ?? 0);
-  const modelBody = model.hook
-    ? resamplePolyline(slicePolyline(model.points, 0, modelLength), model.points.length)
-    : model.points;
-  const length = getPolylineLength(body);
-  const surplusLength = length - modelLength;
-  const overrun = measureOverrun(body, modelBody, surplusLength);
   const scale = getScale(modelToInk);
+  const modelBody = getModelBody(model);
+  const hook = findHook(written.samples, model);
+  const unhookedPath = hook
+    ? removeNoise(written.samples.slice(0, hook.cornerIndex + 1))
+    : written.path;
+  const path = removeSerifs(unhookedPath, modelBody, scale);
+  const body = transformPoints(path, invertTransform(modelToInk));
+  const length = getPolylineLength(body);
+  const surplusLength = length - getPolylineLength(modelBody);
+  const overrun = measureOverrun(body, modelBody, surplusLength);
   return {
     written,
     model,

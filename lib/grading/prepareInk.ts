@@ -1,7 +1,7 @@
 import { MIN_STROKE_LENGTH } from '../../constants/grid';
 import type { Point } from '../../types/geometry';
 import type { InkStroke } from '../../types/ink';
-import { getPolylineLength } from '../geometry/polyline';
+import { getPolylineLength, slicePolyline } from '../geometry/polyline';
 import { averageClusters, simplifyPolyline } from '../geometry/simplify';
 import { INK_THRESHOLDS } from './thresholds';
 
@@ -11,14 +11,25 @@ export interface WrittenStroke {
   path: Point[];
 }
 
+/** Picks evenly by index, which needs no pass over a stroke of thousands of samples. */
+function limitPointCount(points: readonly Point[]): readonly Point[] {
+  const { maxPointCount } = INK_THRESHOLDS;
+  if (points.length <= maxPointCount) return points;
+  const stride = (points.length - 1) / (maxPointCount - 1);
+  return Array.from({ length: maxPointCount }, (_, index) => points[Math.round(index * stride)]);
+}
+
 export function isTap(stroke: readonly Point[]): boolean {
-  return getPolylineLength(stroke) < MIN_STROKE_LENGTH;
+  return getPolylineLength(limitPointCount(stroke)) < MIN_STROKE_LENGTH;
 }
 
 export function removeNoise(points: readonly Point[]): Point[] {
+  const { noiseRadius, maxPathLength, simplifyTolerance } = INK_THRESHOLDS;
+  const averaged = averageClusters(limitPointCount(points), noiseRadius);
+  const isScribble = getPolylineLength(averaged) > maxPathLength;
   return simplifyPolyline(
-    averageClusters(points, INK_THRESHOLDS.noiseRadius),
-    INK_THRESHOLDS.simplifyTolerance,
+    isScribble ? slicePolyline(averaged, 0, maxPathLength) : averaged,
+    simplifyTolerance,
   );
 }
 

@@ -47,6 +47,9 @@ export const INK_THRESHOLDS = {
   noiseRadius: 1.6,
   /** Maximum deviation of the simplified path from the samples. */
   simplifyTolerance: 0.8,
+  /** Limits of the work on one stroke's geometry. The longest model stroke is half as long. */
+  maxPointCount: 200,
+  maxPathLength: 320,
 };
 
 export const ALIGNMENT_THRESHOLDS = {
@@ -60,21 +63,25 @@ export const ALIGNMENT_THRESHOLDS = {
   maxShear: 0.25,
   /** Ink is taken for the beginning of the character unless another match costs this much less. */
   minCostGain: 25,
-  /** A residual is an outlier beyond this minimum plus a multiple of the median residual. */
-  minOutlierResidual: 1,
-  sizeOutlierFactor: 3,
-  distanceOutlierFactor: 3,
-  /** Standard deviation and floor of the Gaussian that weights the strokes in a local fit. */
+  /** A residual is an outlier beyond both this minimum and this multiple of the median. */
+  minOutlierResidual: 2,
+  outlierFactor: 3.4,
+  /** Standard deviation of the Gaussian that weights the strokes in a local fit. */
   neighbourRadius: 15,
-  minNeighbourWeight: 0.02,
+  /** Weight of the whole character in a local fit, where the stroke itself has 1. */
+  globalWeight: 0.2,
+  /** Extra weight of a stroke's form in the cost. Writers vary position more than form. */
+  formWeight: 0.5,
+  /** Beyond this dissimilarity, one mismatch costs little more than another. */
+  maxDissimilarity: 35,
   /** Cost factor of a pair in the model's order, which decides a close call for the writer. */
-  inOrderDiscount: 0.8,
+  inOrderDiscount: 0.7,
   /** A stroke is reversed when its correlation with the model is this much higher in reverse. */
   minReversalGain: 0.5,
   /** An out-of-sequence pair above this RMS distance is one missing and one extra stroke. */
   maxPairDistance: 25,
   /** Two strokes are joined when that reduces the mean distance to this fraction. */
-  maxJoinedDistanceRatio: 0.8,
+  maxJoinedDistanceRatio: 0.9,
 };
 
 export const SHAPE_THRESHOLDS = {
@@ -85,10 +92,10 @@ export const SHAPE_THRESHOLDS = {
   maxBarAngle: 15,
   /** A bend that deviates less than this from a straight line does not count as turning. */
   bendTolerance: 2.5,
-  /** A turn within this distance of an end is the pen landing or leaving. */
-  maxSerifLength: 6,
-  /** Maximum total turning beyond the model's. */
-  maxExcessTurning: 150,
+  /** A tick of up to this length at either end is the pen landing or lifting. */
+  maxSerifLength: 10,
+  /** Maximum total turning beyond the model's. A single turn, however sharp, is no zigzag. */
+  maxExcessTurning: 180,
   /** A corner lies at least this far from the chord, the line through the stroke's ends. */
   minCornerDepth: 6,
   /** The same as a fraction of the chord. A written stroke may bow more than the model does. */
@@ -98,11 +105,13 @@ export const SHAPE_THRESHOLDS = {
   minCornerRetention: 0.3,
   /** A hook of this length is also a corner of the character's form. */
   minCornerHookLength: 15,
-  /** Slant toward an absent hook's tip that cuts its corner: a fraction of the tip's, and an angle. */
+  /** Slant that cuts a hook's corner: as a fraction of the tip's slant, and as an angle. */
   minTipSlantRatio: 0.6,
   minTipSlantAngle: 5,
   /** Minimum length on each side of a stroke that must be crossed. */
   minCrossingArm: 1,
+  /** Length by which two strokes are continued to find where they would cross. */
+  crossingSearchLength: 30,
   /** Maximum distance between a stroke's start and the stroke that it starts from. */
   maxStartGap: 22,
 };
@@ -110,12 +119,17 @@ export const SHAPE_THRESHOLDS = {
 export const OVERSHOOT_THRESHOLDS = {
   /** Margin of `Stroke.boundary` around the bounding box. */
   boundaryMargin: 4,
-  /** From memory the margin grows with the character's typical deviation, within these bounds. */
-  marginPerDeviation: 3,
-  minMemoryMargin: 2,
+  /** From memory a further margin grows with the typical deviation beyond a neat writer's. */
+  neatDeviation: 1.5,
+  marginPerDeviation: 6,
+  minMemoryMargin: 3,
   maxMemoryMargin: 16,
   /** Length by which a hook may exceed the model's. */
   hookMargin: 12,
+  /** Protrusion that the width of the other stroke's ink covers. */
+  inkAllowance: 1.5,
+  /** A stroke may stick out of a corner, as the verticals of a box do, unless it is too long. */
+  cornerAllowance: 7,
   /** A written corner may be open by this much. */
   maxCornerGap: 6,
   /** Part of a stroke, from one end, in which a crossing belongs to that end. */
@@ -134,11 +148,6 @@ export const CONTACT_THRESHOLDS = {
   minClearArm: 8,
   /** A junction within this distance of the other stroke's end is a corner. */
   cornerRadius: 4,
-  /** Protrusion that the width of the other stroke's ink covers. */
-  inkAllowance: 1.5,
-  /** Either stroke of a corner may stick out, and most of all the verticals of a box. */
-  cornerAllowance: 4.5,
-  verticalCornerAllowance: 6,
 };
 
 export const ENDING_THRESHOLDS = {
@@ -159,6 +168,8 @@ export const ENDING_THRESHOLDS = {
 
 export const HOOK_THRESHOLDS = {
   minAngle: 60,
+  /** A greater turn is a turn to the other side. */
+  maxAngle: 215,
   /** Minimum length of a hook where the model has one. At a stop it must exceed tremor and slip. */
   minFlickedLength: 1.2,
   minStoppedLength: 3,
@@ -168,6 +179,6 @@ export const HOOK_THRESHOLDS = {
   /** A hook closes a box when its tip is this close to the end of another stroke. */
   maxClosingGap: 6,
   /** The direction before a hook is measured between these distances from its rounded corner. */
-  approachStart: 12,
+  approachStart: 11,
   approachEnd: 3,
 };

@@ -1,11 +1,7 @@
 import { findIntersections } from '../../../lib/geometry/intersection';
 import { getPointAtLength, getDistance, getPolylineLength } from '../../../lib/geometry/polyline';
-import {
-  extendPolyline,
-  getOutwardDirection,
-  orderFromEnd,
-} from '../../../lib/geometry/polylineEnds';
-import { getDistanceToPolyline } from '../../../lib/geometry/simplify';
+import { extendPolyline, orderFromEnd } from '../../../lib/geometry/polylineEnds';
+import { getDistanceToPolyline } from '../../../lib/geometry/pointDistance';
 import { measureProtrusion } from '../../../lib/grading/measureProtrusion';
 import { CONTACT_THRESHOLDS } from '../../../lib/grading/thresholds';
 import type { Point } from '../../../types/geometry';
@@ -23,29 +19,16 @@ function findContact(
   const points = orderFromEnd(stroke, end);
   const extended = extendPolyline(points, maxGap);
   const [intersection] = findIntersections(extended, extendPolyline(other, cornerRadius));
-  if (!intersection) {
-    // The stroke may run into `other` at a shallow angle, or `other` may continue it.
-    const isTouching = end === 'end' && getDistanceToPolyline(points[0], other) <= cornerRadius;
-    return isTouching ? { isCorner: true } : undefined;
-  }
-  const gap = maxGap - intersection.arcLength;
+  const isTouching = getDistanceToPolyline(points[0], other) <= cornerRadius;
+  // Without an intersection, the stroke may end on `other` at a shallow angle or lead into it.
+  if (!intersection) return isTouching && end === 'end' ? { isCorner: true } : undefined;
+
+  if (intersection.arcLength - maxGap > maxProtrusion) return undefined;
   const contact = getPointAtLength(extended, intersection.arcLength);
   const isCorner = [other[0], other[other.length - 1]].some(
     (point) => getDistance(point, contact) <= cornerRadius,
   );
-  return -gap > maxProtrusion || (isCorner && gap > cornerRadius) ? undefined : { isCorner };
-}
-
-/** `points` begin at the end that stops at `other`. */
-function getAllowance(points: readonly Point[], other: Point[], isCorner: boolean): number {
-  const { inkAllowance, cornerAllowance, verticalCornerAllowance } = CONTACT_THRESHOLDS;
-  const allowance = measureProtrusion(points, extendPolyline(other, maxGap)) + inkAllowance;
-  if (!isCorner) return allowance;
-  const { x, y } = getOutwardDirection(points, 'start');
-  return Math.max(
-    allowance,
-    Math.abs(y) > 2 * Math.abs(x) ? verticalCornerAllowance : cornerAllowance,
-  );
+  return isCorner && !isTouching ? undefined : { isCorner };
 }
 
 /** Finds the strokes at which either end of `centreLines[index]` stops. */
@@ -55,10 +38,16 @@ export function findJunctions(centreLines: Point[][], index: number): Junction[]
     centreLines.flatMap((other, otherIndex) => {
       const contact = other !== stroke && findContact(stroke, end, other);
       if (!contact) return [];
-      const allowance = roundCoordinate(
-        getAllowance(orderFromEnd(stroke, end), other, contact.isCorner),
+      const protrusion = measureProtrusion(
+        orderFromEnd(stroke, end),
+        extendPolyline(other, maxGap),
       );
-      return { end, strokeIndex: otherIndex + 1, allowance, ...contact };
+      return {
+        end,
+        strokeIndex: otherIndex + 1,
+        protrusion: roundCoordinate(protrusion),
+        ...contact,
+      };
     }),
   );
 }

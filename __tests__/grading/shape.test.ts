@@ -1,0 +1,97 @@
+import {
+  replaceStroke,
+  straightenStroke,
+  zigzagStroke,
+} from '../../dev/handwriting/injectMistakes';
+import { traceKanji, traceStroke } from '../../dev/handwriting/traceKanji';
+import { getDistance, getPolylineLength } from '../../lib/geometry/polyline';
+import { getModelBody } from '../../lib/grading/overlayStroke';
+import { getKanji } from '../../lib/kanji/kanjiData';
+import { buildModelStrokes } from '../../scripts/data/strokes/buildStrokes';
+import { gradeChangedTracing, listErrors, listMismatches, listStrokeCases } from './gradingHelpers';
+
+const getExpected = ({ index }) => [`${index} shape`];
+const movePoints = (points, deltaX, deltaY) =>
+  points.map(({ x, y }) => ({ x: x + deltaX, y: y + deltaY }));
+
+/** Returns the Step 3 errors of a tracing in which one stroke follows changed points. */
+function gradeChangedStroke(kanjiId, index, changePoints) {
+  const stroke = getKanji(kanjiId).strokes[index - 1];
+  const traceChanged = () => traceStroke({ ...stroke, points: changePoints(stroke.points) });
+  return gradeChangedTracing(kanjiId, (ink) => replaceStroke(ink, index, traceChanged)).errors;
+}
+
+it('returns exactly one shape error for a zigzag along every long stroke', () => {
+  const longStrokes = listStrokeCases(({ points }) => getPolylineLength(points) >= 50);
+  const createInk = ({ ink, index }) => zigzagStroke(ink, index, 8);
+  expect(listMismatches(longStrokes, { createInk, getExpected, step: 3 })).toEqual([]);
+});
+
+it('returns exactly one shape error for every long corner that is cut to a diagonal', () => {
+  const corneredStrokes = listStrokeCases((stroke) => {
+    const body = getModelBody(stroke);
+    const length = getPolylineLength(body);
+    return (
+      !stroke.isCornerOptional && length >= 35 && getDistance(body[0], body.at(-1)) < 0.8 * length
+    );
+  });
+  const createInk = ({ ink, index }) => straightenStroke(ink, index);
+  expect(listMismatches(corneredStrokes, { createInk, getExpected, step: 3 })).toEqual([]);
+});
+
+it.each([
+  ['displaced', '誌', 13, (points) => movePoints(points, 0, 20)],
+  ['tooShort', '宣', 9, (points) => points.slice(11, 21)],
+  ['slanted', '誌', 3, ([start]) => [start, ...movePoints([start], 6, 14)]],
+  ['cornerExpected', '宇', 3, (points) => [points[0], points.at(-1)]],
+  [
+    'cornerUnexpected',
+    '宣',
+    4,
+    (points) => [points[0], ...movePoints([points[16]], 0, -15), points.at(-1)],
+  ],
+  ['crossingExpected', '宙', 6, (points) => points.filter(({ y }) => y > 56)],
+  ['contactExpected', '庁', 5, (points) => movePoints(points, 0, 28)],
+])('returns the detail %s for a change to %s stroke %i', (detail, kanjiId, index, changePoints) => {
+  expect(gradeChangedStroke(kanjiId, index, changePoints)).toMatchObject([
+    { strokeIndex: index, kind: 'shape', detail },
+  ]);
+});
+
+it('ignores the ticks of a pen that lands and lifts while moving', () => {
+  const addTicks = (points) => [
+    ...movePoints([points[0]], 6, -3),
+    ...points,
+    ...movePoints([points.at(-1)], -3, 1.5),
+  ];
+  expect(gradeChangedStroke('誌', 3, addTicks)).toEqual([]);
+});
+
+describe.each([2, 3])('look-alikes in Step %i', (step) => {
+  it.each([
+    ['千', '干', '1 direction'],
+    ['于', '干', '3 ending'],
+    ['巳', '己', '3 overshoot'],
+    ['已', '己', '3 overshoot'],
+    ['字', '宇', '5 order'],
+    ['因', '困', '4 missing'],
+    ['苦', '若', '4 order'],
+    ['考', '孝', '7 missing'],
+    ['幻', '幼', '5 missing'],
+  ])('fails %s for %s with the error "%s"', (writtenId, kanjiId, expectedError) => {
+    const ink = traceKanji({ strokes: buildModelStrokes(writtenId) });
+    expect(listErrors(getKanji(kanjiId), ink, { step })).toContain(expectedError);
+  });
+
+  it('fails 専 with a dot', () => {
+    const kanji = getKanji('専');
+    const dot = traceStroke({
+      points: [
+        { x: 74, y: 7 },
+        { x: 82, y: 14 },
+      ],
+      displayEnding: 'stop',
+    });
+    expect(listErrors(kanji, [...traceKanji(kanji), dot], { step })).toEqual(['10 extra']);
+  });
+});
