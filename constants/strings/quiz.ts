@@ -11,7 +11,7 @@ export const quizStrings = {
   pointsUnit: '点',
   formatScore: (points: number, passCount: number, questionCount: number): string =>
     `${points}点 Score ${passCount} / ${questionCount}`,
-  perfectComment: 'たいへん よくできました',
+  perfectComment: '全問正解！ すごい！',
   formatPartialComment: (passCount: number): string => `${passCount}問正解！ ×の字を練習しよう`,
   noPassComment: '1字ずつ 思い出していこう',
   correct: { text: '正解', caption: 'Correct' },

@@ -14,7 +14,7 @@ interface FallingPetalsProps {
   elapsedMs: SharedValue<number>;
 }
 
-interface PetalProps extends Omit<FallingPetalsProps, 'petalCount'> {
+interface PetalProps extends FallingPetalsProps {
   index: number;
   width: number;
   height: number;
@@ -24,13 +24,15 @@ const PETAL_PATH = 'M-14 0Q0 -15 14 0Q0 15 -14 0Z';
 const PETAL_COLORS = [colors.model, colors.highlightTint, colors.modelNext];
 /** In window heights. */
 const FALL_PER_SECOND = 0.06;
+/** A petal this far below the window re-enters as far above it. In window heights. */
+const MARGIN = 0.06;
 /** In points. */
 const SWAY_AMPLITUDE = 14;
 
-function Petal({ index, origin, width, height, elapsedMs }: PetalProps): ReactElement {
+function Petal({ index, petalCount, origin, width, height, elapsedMs }: PetalProps): ReactElement {
   // Multiples of irrational numbers cover 0–1 evenly, without the clusters of random numbers.
-  const targetX = (0.5 + index * 0.754878) % 1;
-  const targetY = ((index * 0.56984) % 1) * 1.1 - 0.3;
+  const targetX = (0.5 + index * 0.618034) % 1;
+  const targetY = (index / petalCount) * (1 + 2 * MARGIN) - MARGIN;
   const variation = (index * Math.SQRT2) % 1;
 
   const burstFraction = useDerivedValue(
@@ -38,13 +40,13 @@ function Petal({ index, origin, width, height, elapsedMs }: PetalProps): ReactEl
   );
   const transform = useDerivedValue(() => {
     const fraction = burstFraction.get();
-    const seconds = (Math.max(0, elapsedMs.get() - BURST_PHASE[0]) / 1000) * (0.6 + variation / 2);
+    const seconds = (Math.max(0, elapsedMs.get() - BURST_PHASE[0]) / 1000) * (0.85 + variation / 4);
     const sway = Math.sin(index + seconds * 2.4);
     const x = origin.x + (targetX - origin.x) * fraction;
     const y = origin.y + (targetY - origin.y) * fraction + FALL_PER_SECOND * seconds;
     return [
       { translateX: x * width + SWAY_AMPLITUDE * sway },
-      { translateY: y * height },
+      { translateY: (((y + MARGIN) % (1 + 2 * MARGIN)) - MARGIN) * height },
       { rotate: index + seconds * (index % 2 === 0 ? 1 : -1) },
       { scale: fraction * (0.55 + variation * 0.65) },
       { scaleY: 0.85 + 0.15 * sway },
@@ -56,12 +58,12 @@ function Petal({ index, origin, width, height, elapsedMs }: PetalProps): ReactEl
 }
 
 /** A full-window layer of petals that fly out from `origin` and then fall. */
-export function FallingPetals({ petalCount, ...petalProps }: FallingPetalsProps): ReactElement {
+export function FallingPetals(props: FallingPetalsProps): ReactElement {
   const { width, height } = useWindowDimensions();
   return (
     <Canvas style={styles.canvas}>
-      {Array.from({ length: petalCount }, (_, index) => (
-        <Petal key={index} index={index} width={width} height={height} {...petalProps} />
+      {Array.from({ length: props.petalCount }, (_, index) => (
+        <Petal key={index} index={index} width={width} height={height} {...props} />
       ))}
     </Canvas>
   );
