@@ -8,6 +8,7 @@ import { createStorageEntries } from '../../dev/storage/createStorageEntries';
 import { createMemoryStorage } from '../../dev/storage/memoryStorage';
 import { ALL_KANJI, getKanji } from '../../lib/kanji/kanjiData';
 import { createProgress, FLOWER_CHECKS } from '../support/createProgress';
+import { EMPTY_TABS } from '../support/emptyTabs';
 import { renderApp } from '../support/renderApp';
 import { advanceTime, writeStrokes } from '../support/writeStrokes';
 
@@ -19,7 +20,7 @@ describe('FlowerCelebration', () => {
     const app = await renderApp({
       initialUrl: '/flower',
       storage: createMemoryStorage(createStorageEntries({ progress })),
-      overrides: { flower: () => <FlowerCelebration {...props} /> },
+      overrides: { ...EMPTY_TABS, flower: () => <FlowerCelebration {...props} /> },
     });
     return { ...app, onClose: props.onClose };
   }
@@ -80,7 +81,7 @@ describe('How to write', () => {
     ['hook', 'はね できた！'],
     ['sweep', 'はらい できた！'],
   ])('confirms a %s at lift-off', async (ending, expectedText) => {
-    await renderApp({ initialUrl: '/how-to-write' });
+    await renderApp({ initialUrl: '/how-to-write', overrides: EMPTY_TABS });
 
     await traceExample(ending);
 
@@ -88,7 +89,7 @@ describe('How to write', () => {
   });
 
   test('names the ending that was read when it is not the expected one', async () => {
-    await renderApp({ initialUrl: '/how-to-write' });
+    await renderApp({ initialUrl: '/how-to-write', overrides: EMPTY_TABS });
 
     await traceExample('sweep', { ending: 'stop' });
 
@@ -96,7 +97,7 @@ describe('How to write', () => {
   });
 
   test('replaces the feedback after another stroke', async () => {
-    await renderApp({ initialUrl: '/how-to-write' });
+    await renderApp({ initialUrl: '/how-to-write', overrides: EMPTY_TABS });
     await traceExample('sweep', { ending: 'stop' });
 
     await traceExample('sweep');
@@ -105,7 +106,7 @@ describe('How to write', () => {
   });
 
   test.each([/Got it/, /Close/])('returns to Settings from the %s button', async (name) => {
-    const app = await renderApp({ initialUrl: '/settings' });
+    const app = await renderApp({ initialUrl: '/settings', overrides: EMPTY_TABS });
     fireEvent.press(screen.getByRole('button', { name: /How to write/ }));
 
     fireEvent.press(screen.getByRole('button', { name }));

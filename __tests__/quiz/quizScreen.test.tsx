@@ -7,15 +7,16 @@ import { createMemoryStorage } from '../../dev/storage/memoryStorage';
 import { getKanji } from '../../lib/kanji/kanjiData';
 import { createAppStore } from '../../lib/store/createAppStore';
 import { createProgress, DIFFICULT_CHECKS, FLOWER_CHECKS } from '../support/createProgress';
+import { EMPTY_TABS } from '../support/emptyTabs';
 import { renderApp } from '../support/renderApp';
 import { advanceTime, writeStrokes } from '../support/writeStrokes';
 
 const TWO_FLOWERS = { 寸: FLOWER_CHECKS, 干: FLOWER_CHECKS };
 
-function openQuiz(checksByKanjiId) {
+function openQuiz(checksByKanjiId, overrides = EMPTY_TABS) {
   const settings = { hasSeenHowToWrite: true };
   const entries = createStorageEntries({ settings, progress: createProgress(checksByKanjiId) });
-  return renderApp({ initialUrl: '/quiz', storage: createMemoryStorage(entries) });
+  return renderApp({ initialUrl: '/quiz', overrides, storage: createMemoryStorage(entries) });
 }
 
 function pressButton(name) {
@@ -29,8 +30,8 @@ async function checkAnswer(kanjiId, result) {
   await advanceTime(500);
 }
 
-async function finishQuiz(firstResult, secondResult) {
-  const app = await openQuiz(TWO_FLOWERS);
+async function finishQuiz(firstResult, secondResult, overrides?) {
+  const app = await openQuiz(TWO_FLOWERS, overrides);
   await checkAnswer('寸', firstResult);
   pressButton(/Next question/);
   await checkAnswer('干', secondResult);
@@ -113,7 +114,7 @@ test('marks and scores the answers on the result sheet', async () => {
 });
 
 test('opens the practice of a missed kanji from the result sheet', async () => {
-  const app = await finishQuiz('fail', 'pass');
+  const app = await finishQuiz('fail', 'pass', {});
   await advanceTime(500);
 
   pressButton(/^寸 まちがい/);

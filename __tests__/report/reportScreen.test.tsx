@@ -3,17 +3,19 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { ReplayedStroke } from '../../components/panels/report/ReplayedStroke';
 import { palettes } from '../../constants/theme';
-import { createDemoStorage } from '../../dev/demo/createDemoStorage';
 import { createStorageEntries } from '../../dev/storage/createStorageEntries';
 import { createMemoryStorage } from '../../dev/storage/memoryStorage';
+import { ALL_KANJI } from '../../lib/kanji/kanjiData';
 import { createAppStore } from '../../lib/store/createAppStore';
+import { createProgress, DIFFICULT_CHECKS } from '../support/createProgress';
+import { EMPTY_TABS } from '../support/emptyTabs';
 import { renderApp } from '../support/renderApp';
 import { advanceTime } from '../support/writeStrokes';
 
-/** Three strokes of one second each, one second apart. */
+/** Three strokes of 400 ms each, 400 ms apart. */
 const STROKES = [0, 1, 2].map((index) => [
-  { t: 2000 * index, x: 20, y: 30 + 20 * index },
-  { t: 2000 * index + 1000, x: 90, y: 30 + 20 * index },
+  { t: 800 * index, x: 20, y: 30 + 20 * index },
+  { t: 800 * index + 400, x: 90, y: 30 + 20 * index },
 ]);
 const PASS = { kanjiId: '寸', step: 1, strokes: STROKES, result: 'pass', errors: [] };
 const WRONG_ORDER = {
@@ -37,8 +39,8 @@ async function storeAttempts(attempts) {
   return storage;
 }
 
-async function openReport(initialUrl, attempts) {
-  return renderApp({ initialUrl, storage: await storeAttempts(attempts) });
+async function openReport(initialUrl, attempts, overrides = EMPTY_TABS) {
+  return renderApp({ initialUrl, overrides, storage: await storeAttempts(attempts) });
 }
 
 async function pressButton(name) {
@@ -102,13 +104,13 @@ describe('overview', () => {
   });
 
   test('reads the attempts of rendered kanji only when all 191 are difficult', async () => {
-    const storage = createDemoStorage('full-history');
-    const progressOnly = createMemoryStorage({ progress: storage.entries.get('progress') });
-    await renderApp({ initialUrl: '/report', storage: progressOnly });
+    const checks = Object.fromEntries(ALL_KANJI.map(({ id }) => [id, DIFFICULT_CHECKS]));
+    const storage = createMemoryStorage(createStorageEntries({ progress: createProgress(checks) }));
+    await renderApp({ initialUrl: '/report', storage, overrides: EMPTY_TABS });
 
     await advanceTime(500);
 
-    const readCount = progressOnly.calls.filter(({ key }) => key?.startsWith('attempts')).length;
+    const readCount = storage.calls.filter(({ key }) => key?.startsWith('attempts')).length;
     expect(readCount).toBeGreaterThan(0);
     expect(readCount).toBeLessThan(3 * 50);
   });
@@ -149,12 +151,12 @@ describe('attempts of a kanji', () => {
   test('replays from the start at the recorded pace', async () => {
     await openReport('/report/寸', [WRONG_ORDER]);
     await screen.findByText('Replay');
-    await advanceTime(2000);
+    await advanceTime(900);
 
     await pressButton(/Replay/);
 
     const finishedCounts = [];
-    for (const intervalMs of [1000, 1000, 2000, 2000]) {
+    for (const intervalMs of [500, 400, 800, 800]) {
       await advanceTime(intervalMs);
       finishedCounts.push(countFinishedStrokes());
     }
@@ -198,7 +200,7 @@ describe('attempts of a kanji', () => {
   });
 
   test('opens Practice on the first unpassed step', async () => {
-    const app = await openReport('/report/寸', [PASS, { ...WRONG_ORDER, kanjiId: '干' }]);
+    const app = await openReport('/report/寸', [PASS, { ...WRONG_ORDER, kanjiId: '干' }], {});
 
     await pressButton(/Practise/);
 
