@@ -37,7 +37,7 @@ export interface VerdictLayout {
 const MAX_BUBBLE_COUNT = 20;
 const MAX_REASON_COUNT = 4;
 /** The largest fraction of the square's area that bubbles with reasons may cover. */
-const MAX_REASON_COVERAGE = 0.13;
+const MAX_REASON_COVERAGE = 0.1;
 /** As fractions of the square's side. */
 const PASS_MARK_SIZE = 0.92;
 const FAIL_MARK_SIZE = 0.18;
