@@ -18,6 +18,8 @@ const PANE_GAP = spacing.lg;
 /** Height of the top bar and of the text around the replay's two squares, in points. */
 const REPLAY_TEXT_HEIGHT = 200;
 const MIN_REPLAY_WIDTH = 330;
+/** Steps build their thumbnails one after another, so that none delays the replay's first frame. */
+const DRAW_INTERVAL_MS = 100;
 /** Later steps hold the recent work, so they come first. */
 const LISTED_STEPS: Step[] = [3, 2, 1];
 
@@ -85,6 +87,7 @@ export function AttemptBrowser({ attempts }: AttemptBrowserProps): ReactElement 
             step={step}
             attempts={attemptsByStep[index]}
             width={historyWidth}
+            drawDelayMs={(index + 1) * DRAW_INTERVAL_MS}
             selectedAttempt={selectedAttempt}
             onSelect={playAttempt}
           />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { GRID_SIZE } from '../../../constants/grid';
 import { reportStrings } from '../../../constants/strings/report';
 import { colors, practicePalettes, radii, spacing } from '../../../constants/theme';
+import { useHasElapsed } from '../../../hooks/useHasElapsed';
 import { INK_WIDTH } from '../../../lib/ink/inkOutline';
 import type { Attempt } from '../../../types/progress';
 import { getInkColor } from '../../domain/glyph/InkGlyph';
@@ -17,6 +18,8 @@ export interface AttemptThumbnailsProps {
   attempts: Attempt[];
   /** In points. */
   width: number;
+  /** Time from mount until the characters are drawn. The buttons appear at once. */
+  drawDelayMs: number;
   selectedAttempt: Attempt;
   onSelect: (attempt: Attempt) => void;
 }
@@ -85,9 +88,11 @@ const ThumbnailCanvas = memo(function ThumbnailCanvas({
 export function AttemptThumbnails({
   attempts,
   width,
+  drawDelayMs,
   selectedAttempt,
   onSelect,
 }: AttemptThumbnailsProps): ReactElement {
+  const isCanvasMounted = useHasElapsed(attempts, drawDelayMs);
   const lastFrame = getCellFrame(attempts.length - 1, width);
   return (
     <View style={{ width, height: lastFrame.top + lastFrame.height }}>
@@ -112,7 +117,7 @@ export function AttemptThumbnails({
           </PressableSurface>
         );
       })}
-      <ThumbnailCanvas attempts={attempts} width={width} />
+      {isCanvasMounted && <ThumbnailCanvas attempts={attempts} width={width} />}
     </View>
   );
 }
