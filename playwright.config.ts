@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
+import { WAIT_TIMEOUT_MS } from './e2e/support/expect';
 import { getLaunchOptions } from './e2e/support/getLaunchOptions';
 import { PHONE_VIEWPORT } from './e2e/support/viewports';
 
@@ -13,16 +14,15 @@ export default defineConfig({
   retries: 0,
   forbidOnly: true,
   reporter: 'list',
-  // The timeouts only end a failing test. They allow for software WebGL on a loaded machine.
-  timeout: 600_000,
-  expect: { timeout: 60_000, toPass: { timeout: 60_000, intervals: [20] } },
+  timeout: 10 * WAIT_TIMEOUT_MS,
+  expect: { timeout: WAIT_TIMEOUT_MS, toPass: { timeout: 2 * WAIT_TIMEOUT_MS, intervals: [20] } },
   use: {
     // Set by the global setup, after which each worker loads this file again.
     baseURL: process.env.PREVIEW_URL,
     launchOptions: getLaunchOptions(),
     viewport: PHONE_VIEWPORT,
     hasTouch: true,
-    actionTimeout: 60_000,
+    actionTimeout: WAIT_TIMEOUT_MS,
     screenshot: 'only-on-failure',
   },
 });

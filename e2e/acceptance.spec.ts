@@ -9,11 +9,12 @@ import {
   swapStrokes,
 } from '../dev/handwriting/injectMistakes';
 import { ALL_KANJI, getKanji } from '../lib/kanji/kanjiData';
-import { advanceClockUntilVisible, pauseClock, recordVisibleStrokes } from './support/animation';
+import { advanceClockUntilVisible, pauseClock } from './support/animation';
 import { getBox } from './support/boxes';
 import { test } from './support/fixtures';
 import { createCorrectStrokes } from './support/handwriting';
 import { countPixels } from './support/pixels';
+import { recordReplay } from './support/recordReplay';
 
 /** A blank tile's accessible name is its character. Dots and a flower add to the name. */
 const BLANK_TILE_NAMES = ALL_KANJI.map(({ id }) => id).sort();
@@ -61,7 +62,7 @@ test('3. a correct Step 1 shows ○ and fills the first dot in List', async ({ a
   await app.list.searchKanji('仁');
   const tile = app.list.getTile('仁');
   await expect(tile).toHaveAccessibleName('仁、ステップ1 合格');
-  expect(await countPixels(page, await getBox(tile), 'green')).toBeGreaterThan(20);
+  await expect.poll(async () => countPixels(page, await getBox(tile), 'green')).toBeGreaterThan(20);
 });
 
 test('4. swapped strokes turn red with the reason "order"', async ({ app }) => {
@@ -174,12 +175,10 @@ test('11. Knowledge replays the strokes in order beside readings and usages', as
   await app.startPractice('片');
   await app.selectRadio('Knowledge');
   const square = await getBox(page.getByRole('img', { name: '「片」の書き順' }));
-  await pauseClock(page);
-
-  await app.getButton('Replay').tap();
-
   const paths = strokes.map(({ points }) => points);
-  const frames = await recordVisibleStrokes(page, square, paths);
+
+  const frames = await recordReplay(page, square, paths);
+
   expect(frames).toEqual(['', '1', '1 2', '1 2 3', '1 2 3 4']);
   await expect(page.getByTestId('fact-On')).toContainText('ヘン');
   await expect(page.getByTestId('fact-Kun')).toContainText('かた');

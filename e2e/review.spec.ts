@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 
 import { swapStrokes } from '../dev/handwriting/injectMistakes';
-import { pauseClock, recordVisibleStrokes } from './support/animation';
 import { getBox } from './support/boxes';
 import { test } from './support/fixtures';
 import { createCorrectStrokes } from './support/handwriting';
 import { readStrokeColors } from './support/pixels';
+import { recordReplay } from './support/recordReplay';
 
 test('a search by reading leads to the practice of the found kanji', async ({ app }) => {
   await app.launchApp({ demo: 'in-progress' });
@@ -66,12 +66,10 @@ test('the report replays a wrong-order attempt after a restart', async ({ app, p
   await app.openFromSettings('Progress report');
   await app.getButton('仁').tap();
   await expect(page.getByText('3・4画目：書き順')).toBeVisible();
-  await pauseClock(page);
-  await app.getButton('Replay').tap();
 
   // The replay's image spans both squares. The child's is at the top of its caption's column.
   const square = await getBox(page.getByText('書いた字', { exact: true }).locator('..'));
-  const frames = await recordVisibleStrokes(page, square, correctStrokes);
+  const frames = await recordReplay(page, square, correctStrokes);
   expect(frames).toEqual(['', '1', '1 2', '1 2 4', '1 2 3 4']);
   const strokeColors = await readStrokeColors(page, square, correctStrokes);
   expect(strokeColors).toEqual(['navy', 'navy', 'red', 'red']);

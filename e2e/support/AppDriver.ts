@@ -1,6 +1,7 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { getBox, getBoxCentre } from './boxes';
+import { expect } from './expect';
 import { KanjiList } from './KanjiList';
 import { Touchscreen } from './Touchscreen';
 import { WritingSquare } from './WritingSquare';
@@ -84,6 +85,7 @@ export class AppDriver {
   /** From List. */
   private async tapTile(kanjiId: string): Promise<void> {
     await this.list.searchKanji(kanjiId);
+    await expect(this.getHeading('見つかった字')).toBeVisible();
     await this.list.getTile(kanjiId).tap();
   }
 

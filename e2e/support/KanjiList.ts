@@ -1,6 +1,7 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { getBox, scrollView } from './boxes';
+import { expect } from './expect';
 
 interface GridEntry {
   name: string;
@@ -11,6 +12,9 @@ interface GridSection {
   title: string;
   tileNames: string[];
 }
+
+/** In pixels. A row that was not yet rendered at the bottom of one view is in the next one. */
+const SCROLL_OVERLAP = 100;
 
 /** Runs in the page. Returns the entries in view, or null while the view has unrendered rows. */
 function readVisibleEntries(grid: Element): GridEntry[] | null {
@@ -63,7 +67,7 @@ export class KanjiList {
     do {
       const entries = await this.page.waitForFunction(readVisibleEntries, gridElement);
       (await entries.jsonValue())?.forEach((entry) => entriesByName.set(entry.name, entry));
-    } while (await scrollView(this.grid, height));
+    } while (await scrollView(this.grid, height - SCROLL_OVERLAP));
 
     const sections: GridSection[] = [];
     for (const { name, isHeading } of entriesByName.values()) {

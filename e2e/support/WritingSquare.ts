@@ -1,8 +1,9 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { Point } from '../../types/geometry';
 import type { InkStroke } from '../../types/ink';
 import { type Box, convertToPixels, getBox } from './boxes';
+import { expect } from './expect';
 import { downsampleStroke } from './handwriting';
 import { type ColorName, readStrokeColors } from './pixels';
 import type { Touchscreen } from './Touchscreen';

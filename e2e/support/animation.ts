@@ -1,14 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { Point } from '../../types/geometry';
-import type { Box } from './boxes';
-import { type ColorName, readStrokeColors } from './pixels';
-
-/** Shorter than any stroke with its pause, so no two strokes appear in the same frame. */
-const FRAME_INTERVAL_MS = 150;
-const MAX_FRAME_COUNT = 100;
+const POLLING_STEP_MS = 150;
 const CLOCK_STEP_COUNT = 10;
-const UNWRITTEN_COLORS: ColorName[] = ['white', 'grey'];
 /** `pauseAt` rejects a time that has passed when the page receives it. */
 const PAUSE_OFFSET_MS = 600_000;
 
@@ -38,32 +31,9 @@ export async function waitForRealFrame(page: Page): Promise<void> {
 
 export async function advanceClockUntilVisible(locator: Locator): Promise<void> {
   await expect(async () => {
-    await locator.page().clock.fastForward(FRAME_INTERVAL_MS);
+    await locator.page().clock.fastForward(POLLING_STEP_MS);
     expect(await locator.isVisible()).toBe(true);
   }).toPass();
-}
-
-/**
- * Steps a paused clock until all `strokes` have been drawn on an empty square. Returns the 1-based
- * indices of the visible strokes at each change, such as `['', '1', '1 2']`.
- */
-export async function recordVisibleStrokes(
-  page: Page,
-  square: Box,
-  strokes: Point[][],
-): Promise<string[]> {
-  const frames: string[] = [];
-  for (let frameIndex = 0; frameIndex < MAX_FRAME_COUNT; frameIndex++) {
-    const strokeColors = await readStrokeColors(page, square, strokes);
-    const indices = strokeColors.flatMap((name, index) =>
-      UNWRITTEN_COLORS.includes(name) ? [] : index + 1,
-    );
-    const hasStarted = frames.length > 0 || indices.length === 0;
-    if (hasStarted && frames.at(-1) !== indices.join(' ')) frames.push(indices.join(' '));
-    if (hasStarted && indices.length === strokes.length) break;
-    await page.clock.fastForward(hasStarted ? FRAME_INTERVAL_MS : FRAME_INTERVAL_MS / 5);
-  }
-  return frames;
 }
 
 /** Waits for `frameCount` frames, each followed by an idle main thread. Needs a running clock. */
