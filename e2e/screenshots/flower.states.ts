@@ -6,10 +6,9 @@ import { defineSequence } from './defineSequence';
 
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
-/** Passes the one step that `kanjiId` lacks in `demo`, and pauses once the flower is drawn. */
-async function earnFlower(app: AppDriver, demo: string, kanjiId: string): Promise<void> {
-  await app.launchApp({ demo });
-  await app.openKanji(kanjiId);
+/** Passes the one step that the current kanji lacks, and pauses once the flower is drawn. */
+async function earnFlower(app: AppDriver, kanjiId: string): Promise<void> {
+  await app.waitForTab('Practice');
   await app.square.writeStrokes(createCorrectStrokes(kanjiId));
   await pauseClock(app.page);
   await app.square.checkInk();
@@ -21,7 +20,11 @@ defineSequence([
   {
     name: 'flower',
     isClockPaused: true,
-    enterState: (app) => earnFlower(app, 'in-progress', '延'),
+    async enterState(app) {
+      await app.launchApp({ demo: 'in-progress' });
+      await app.list.getTile('延').tap();
+      await earnFlower(app, '延');
+    },
   },
   {
     name: 'list-new-flower',
@@ -38,6 +41,10 @@ defineSequence([
   {
     name: 'flower-complete',
     isClockPaused: true,
-    enterState: (app) => earnFlower(app, 'almost-complete', '亡'),
+    async enterState(app) {
+      await app.launchApp({ demo: 'almost-complete' });
+      await app.getButton('Continue').tap();
+      await earnFlower(app, '亡');
+    },
   },
 ]);

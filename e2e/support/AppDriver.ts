@@ -122,17 +122,16 @@ export class AppDriver {
     await this.getButton(buttonName).tap();
   }
 
-  /** Puts a touch down on the reset dialog's hold button. */
-  async startResetHold(): Promise<void> {
+  /** Puts a touch down on the reset dialog's hold button, and returns the id of the touch. */
+  async startResetHold(): Promise<number> {
     const button = await getBox(this.getButton('Hold for 3 seconds'));
-    await this.touchscreen.startTouch(getBoxCentre(button));
+    return this.touchscreen.startTouch(getBoxCentre(button));
   }
 
   /** Holds the reset dialog's button until the dialog shows the outcome. */
   async confirmReset(): Promise<void> {
-    await this.startResetHold();
+    const touchId = await this.startResetHold();
     await expect(this.getButton('とじる Close')).toBeVisible();
-    // At a lift-off the browser, unlike a device, would click the button that is now under it.
-    await this.touchscreen.cancelTouches();
+    await this.touchscreen.endTouch(touchId);
   }
 }

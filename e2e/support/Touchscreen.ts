@@ -56,11 +56,6 @@ export class Touchscreen {
     await this.dispatchEvent('touchEnd', endedTouches, timeMs);
   }
 
-  async cancelTouches(): Promise<void> {
-    this.positionsById.clear();
-    await this.dispatchEvent('touchCancel', [], Date.now());
-  }
-
   /** Plays one touch. A slow page receives the samples late, but with their exact timestamps. */
   async playSamples([first, ...moves]: InkStroke): Promise<void> {
     const timeOffsetMs = Date.now() - first.t;
@@ -74,7 +69,7 @@ export class Touchscreen {
   }
 
   private async dispatchEvent(
-    type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
+    type: 'touchStart' | 'touchMove' | 'touchEnd',
     touches: [id: number, position: Point][],
     timeMs: number,
   ): Promise<void> {
