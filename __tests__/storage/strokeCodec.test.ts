@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { MAX_STROKE_COUNT } from '../../lib/storage/attemptHistory';
+import { MAX_STROKE_COUNT } from '../../lib/ink/writingSession';
 import {
   decodeStroke,
   ENCODED_STROKE_PATTERN,

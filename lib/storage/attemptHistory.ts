@@ -1,13 +1,11 @@
 import type { Step } from '../../types/practice';
 import type { Attempt } from '../../types/progress';
+import { MAX_STROKE_COUNT } from '../ink/writingSession';
 import type { StoredAttempt } from './schemas';
 import { decodeStroke, encodeStrokes } from './strokeCodec';
 
 /** Attempts kept per kanji and step. */
 export const MAX_ATTEMPT_COUNT = 20;
-
-/** Strokes kept per attempt. The densest kanji has 19, so only a scribble is cut short. */
-export const MAX_STROKE_COUNT = 64;
 
 /**
  * Returns the newest MAX_ATTEMPT_COUNT attempts, without decoding `storedAttempts`. Skips an id that
