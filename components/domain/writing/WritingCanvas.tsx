@@ -1,16 +1,20 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 
 import { practiceStrings } from '../../../constants/strings/practice';
 import { colors, radii, shadows } from '../../../constants/theme';
-import { type StrokeCallbacks, useStrokeCapture } from '../../../hooks/useStrokeCapture';
+import {
+  type StrokeCallbacks,
+  type StrokeCapture,
+  useStrokeCapture,
+} from '../../../hooks/useStrokeCapture';
 import type { StrokeError } from '../../../types/grading';
 import type { InkStroke } from '../../../types/ink';
 import { GlyphCanvas } from '../glyph/GlyphCanvas';
 import { GridGuides } from '../glyph/GridGuides';
 import { InkGlyph } from '../glyph/InkGlyph';
 import { InkHandoff, LiveInk } from './LiveInk';
+import { TouchTarget } from './TouchTarget';
 
 interface WritingCanvasProps extends StrokeCallbacks {
   /** Side of the square, in points. */
@@ -31,6 +35,25 @@ interface WritingCanvasProps extends StrokeCallbacks {
   /** Identifies both the view and its gesture. */
   testID?: string;
 }
+
+type AnimatedCanvasProps = Omit<StrokeCapture, 'gesture'> &
+  Pick<WritingCanvasProps, 'size' | 'children'>;
+
+/** Skia redraws a whole canvas for each frame, so what moves has a canvas of its own. */
+const AnimatedCanvas = memo(function AnimatedCanvas({
+  size,
+  children,
+  ...capture
+}: AnimatedCanvasProps): ReactElement {
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <GlyphCanvas size={size}>
+        {children}
+        <LiveInk {...capture} />
+      </GlyphCanvas>
+    </View>
+  );
+});
 
 /** A white square with cross-guides that captures and draws strokes. */
 export function WritingCanvas({
@@ -59,33 +82,28 @@ export function WritingCanvas({
   });
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="img"
-        aria-label={accessibilityLabel}
-        testID={testID}
-        style={[styles.square, { width: size, height: size }]}
-      >
-        <View style={styles.clip}>
-          <GlyphCanvas size={size}>
-            <GridGuides />
-            {children}
-            <InkGlyph strokes={strokes} errors={errors} />
-            {foreground}
-            <InkHandoff pendingStrokes={pendingStrokes} receivedStrokeTime={receivedStrokeTime} />
-          </GlyphCanvas>
-          {/* Skia redraws a whole canvas for each frame, so what moves has a canvas of its own. */}
-          <View style={StyleSheet.absoluteFill}>
-            <GlyphCanvas size={size}>
-              {animations}
-              <LiveInk contacts={contacts} pendingStrokes={pendingStrokes} />
-            </GlyphCanvas>
-          </View>
-        </View>
-        <View style={styles.border} />
+    <View
+      accessible
+      role="img"
+      aria-label={accessibilityLabel}
+      testID={testID}
+      style={[styles.square, { width: size, height: size }]}
+    >
+      <View style={styles.clip}>
+        <GlyphCanvas size={size}>
+          <GridGuides />
+          {children}
+          <InkGlyph strokes={strokes} errors={errors} />
+          {foreground}
+          <InkHandoff pendingStrokes={pendingStrokes} receivedStrokeTime={receivedStrokeTime} />
+        </GlyphCanvas>
+        <AnimatedCanvas size={size} contacts={contacts} pendingStrokes={pendingStrokes}>
+          {animations}
+        </AnimatedCanvas>
       </View>
-    </GestureDetector>
+      <View style={styles.border} />
+      <TouchTarget gesture={gesture} />
+    </View>
   );
 }
 

@@ -42,12 +42,14 @@ export function WritingSquare({ session, size, ...canvasProps }: WritingSquarePr
         onStrokeCancel={session.cancelStroke}
         foreground={hasOrderMarks && <StrokeArrows {...orderMarks} />}
         animations={
-          <>
-            {marking && (
-              <VerdictMark result={marking.verdict.result} rect={marking.mark} size={size} />
-            )}
-            {playback && <PlaybackLayer key={playback.id} session={session} />}
-          </>
+          (marking || playback) && (
+            <>
+              {marking && (
+                <VerdictMark result={marking.verdict.result} rect={marking.mark} size={size} />
+              )}
+              {playback && <PlaybackLayer key={playback.id} session={session} />}
+            </>
+          )
         }
       >
         {step !== 3 && (
