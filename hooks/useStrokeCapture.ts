@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import {
   Gesture,
   type GestureTouchEvent,
@@ -11,6 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { GRID_SIZE } from '../constants/grid';
 import { applyPointerInput, type Contacts, type PointerInput } from '../lib/ink/strokeCapture';
 import type { InkStroke } from '../types/ink';
+import { useStableCallback } from './useStableCallback';
 
 export interface StrokeCallbacks {
   /** Called when a contact has moved far enough not to be a tap. */
@@ -51,17 +52,13 @@ interface CaptureReport {
 
 /** Returns a stable function, so that new callbacks do not reconfigure the native gesture. */
 function useReportHandler(callbacks: StrokeCallbacks): (report: CaptureReport) => void {
-  const latestCallbacks = useRef(callbacks);
-  useLayoutEffect(() => {
-    latestCallbacks.current = callbacks;
-  });
-  return useCallback((report) => {
-    const { onTouchChange, onStrokeStart, onStrokeCancel, onStrokeEnd } = latestCallbacks.current;
+  return useStableCallback((report: CaptureReport) => {
+    const { onTouchChange, onStrokeStart, onStrokeCancel, onStrokeEnd } = callbacks;
     if (report.isTouched !== undefined) onTouchChange?.(report.isTouched);
     if (report.isStrokeStarted) onStrokeStart?.();
     if (report.isStrokeCancelled) onStrokeCancel?.();
     if (report.finishedStroke) onStrokeEnd(report.finishedStroke);
-  }, []);
+  });
 }
 
 function createPanGesture(

@@ -1,9 +1,10 @@
 import { act, screen } from 'expo-router/testing-library';
-import { State } from 'react-native-gesture-handler';
+import { GestureDetector, State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import PagerView from 'react-native-pager-view';
 
 import { InkGlyph } from '../../components/domain/glyph/InkGlyph';
+import { LiveInk } from '../../components/domain/writing/LiveInk';
 import { traceKanji } from '../../dev/handwriting/traceKanji';
 import { getKanji } from '../../lib/kanji/kanjiData';
 import { getWrittenStrokeCount, openPractice, pressControl } from '../support/openPractice';
@@ -67,6 +68,25 @@ describe('the square', () => {
     await sendTouch('move', { x: 60, y: 40 });
 
     expect(screen.UNSAFE_getByType(InkGlyph).props).toBe(props);
+  });
+
+  test.each([
+    ['the gesture detector', () => screen.UNSAFE_getByType(GestureDetector)],
+    ['the live ink', () => screen.UNSAFE_getByType(LiveInk)],
+    ['Check', () => screen.getByRole('button', { name: /Check/ })],
+    [
+      'the last stroke number',
+      () => screen.getAllByTestId('stroke-number', { includeHiddenElements: true }).at(-1),
+    ],
+  ])('does not render %s at the second lift-off', async (_, getElement) => {
+    const strokes = traceKanji(getKanji('宇'), { sampleRateHz: 30 });
+    await openPractice('宇');
+    await writeStrokes(strokes.slice(0, 1));
+    const { props } = getElement();
+
+    await writeStrokes(strokes.slice(1, 2));
+
+    expect(getElement().props === props).toBe(true);
   });
 
   test('captures with worklets, apart from the report to the JS thread', async () => {

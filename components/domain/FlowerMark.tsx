@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { colors, palettes } from '../../constants/theme';
@@ -15,7 +15,10 @@ interface FlowerMarkProps {
 }
 
 /** The static 花まる. It is SVG because a Skia canvas per tile would be a GPU surface per tile. */
-export function FlowerMark({ size, fillColor = colors.surface }: FlowerMarkProps): ReactElement {
+export const FlowerMark = memo(function FlowerMark({
+  size,
+  fillColor = colors.surface,
+}: FlowerMarkProps): ReactElement {
   return (
     <Svg
       width={size}
@@ -29,4 +32,4 @@ export function FlowerMark({ size, fillColor = colors.surface }: FlowerMarkProps
       <Path d={FLOWER_SPIRAL_PATH} fill="none" strokeWidth={5} />
     </Svg>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/theme';
@@ -24,7 +24,7 @@ export function formatLabel(label: Label): string {
 }
 
 /** Japanese text with its small English caption. */
-export function CaptionedLabel({
+export const CaptionedLabel = memo(function CaptionedLabel({
   label,
   layout = 'stacked',
   size = 'label',
@@ -54,7 +54,7 @@ export function CaptionedLabel({
       </Line>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { flexShrink: 1, maxWidth: '100%' },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
@@ -6,14 +6,14 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 /** One sentence of advice after a light-bulb icon. */
-export function HintLine({ text }: { text: string }): ReactElement {
+export const HintLine = memo(function HintLine({ text }: { text: string }): ReactElement {
   return (
     <View style={styles.row}>
       <Icon name="bulb" color={colors.highlight} />
       <AppText style={styles.text}>{text}</AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -1,5 +1,5 @@
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { colors } from '../../constants/theme';
 
@@ -13,6 +13,10 @@ interface IconProps {
 }
 
 /** A decorative icon: screen readers skip it. */
-export function Icon({ name, size = 22, color = colors.text }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = colors.text,
+}: IconProps): ReactElement {
   return <Ionicons name={name} size={size} color={color} aria-hidden />;
-}
+});

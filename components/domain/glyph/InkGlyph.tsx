@@ -1,10 +1,10 @@
-import { Path } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 
 import { colors, palettes } from '../../../constants/theme';
 import type { StrokeError } from '../../../types/grading';
 import type { InkStroke } from '../../../types/ink';
 import { getInkPath } from './glyphPaths';
+import { MemoizedPath } from './MemoizedPath';
 
 interface InkGlyphProps {
   /** Outlines are cached by the identity of each stroke. */
@@ -32,7 +32,11 @@ export function InkGlyph({ strokes, errors = [], color }: InkGlyphProps): ReactE
   return (
     <>
       {strokes.map((stroke, index) => (
-        <Path key={index} path={getInkPath(stroke)} color={getInkColor(index + 1, errors, color)} />
+        <MemoizedPath
+          key={index}
+          path={getInkPath(stroke)}
+          color={getInkColor(index + 1, errors, color)}
+        />
       ))}
     </>
   );

@@ -1,10 +1,10 @@
-import { Path } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 
 import { colors } from '../../../constants/theme';
 import { ARROW_LINE_WIDTH } from '../../../lib/ink/annotations';
 import type { Stroke } from '../../../types/stroke';
 import { getArrowPaths } from './glyphPaths';
+import { MemoizedPath } from './MemoizedPath';
 
 interface StrokeArrowsProps {
   /** All strokes of the character. */
@@ -24,7 +24,7 @@ export function StrokeArrows({ strokes, nextStrokeIndex }: StrokeArrowsProps): R
       {unwrittenStrokes.map((stroke) => {
         const isNext = stroke.index === nextStrokeIndex;
         return (
-          <Path
+          <MemoizedPath
             key={stroke.index}
             path={arrowPaths[stroke.index - 1]}
             style="stroke"

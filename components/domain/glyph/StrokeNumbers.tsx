@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GRID_SIZE } from '../../../constants/grid';
@@ -15,9 +15,44 @@ interface StrokeNumbersProps {
   size: number;
 }
 
+interface StrokeNumberProps extends Pick<StrokeNumbersProps, 'size'> {
+  stroke: Stroke;
+  isNext: boolean;
+}
+
 /** In a large square the numbers stop growing at these radii, in points. */
 const MAX_RADIUS = 15;
 const MAX_NEXT_RADIUS = 20;
+
+const StrokeNumber = memo(function StrokeNumber({
+  stroke: { index, numberPosition },
+  isNext,
+  size,
+}: StrokeNumberProps): ReactElement {
+  const scale = size / GRID_SIZE;
+  const radius = Math.min(NUMBER_RADIUS * scale, isNext ? MAX_NEXT_RADIUS : MAX_RADIUS);
+  const fontSize = NUMBER_FONT_SCALE * radius;
+  const frame = {
+    left: numberPosition.x * scale - radius,
+    top: numberPosition.y * scale - radius,
+    width: 2 * radius,
+    height: 2 * radius,
+  };
+  return (
+    <View testID="stroke-number" style={[styles.number, frame]}>
+      <View style={[styles.circle, isNext && styles.nextCircle]} />
+      <AppText
+        font="bold"
+        color={isNext ? colors.textOnAccent : colors.modelAnnotation}
+        allowFontScaling={false}
+        // Digits sit below the middle of this font's line box.
+        style={{ fontSize, lineHeight: 1.25 * fontSize, marginBottom: 0.1 * fontSize }}
+      >
+        {index}
+      </AppText>
+    </View>
+  );
+});
 
 /** An overlay for the writing square: a numbered circle at the start of each unwritten stroke. */
 export function StrokeNumbers({
@@ -25,35 +60,17 @@ export function StrokeNumbers({
   nextStrokeIndex,
   size,
 }: StrokeNumbersProps): ReactElement {
-  const scale = size / GRID_SIZE;
   const unwrittenStrokes = strokes.filter(({ index }) => index >= nextStrokeIndex);
   return (
     <View style={styles.overlay} aria-hidden>
-      {unwrittenStrokes.map(({ index, numberPosition }) => {
-        const isNext = index === nextStrokeIndex;
-        const radius = Math.min(NUMBER_RADIUS * scale, isNext ? MAX_NEXT_RADIUS : MAX_RADIUS);
-        const fontSize = NUMBER_FONT_SCALE * radius;
-        const frame = {
-          left: numberPosition.x * scale - radius,
-          top: numberPosition.y * scale - radius,
-          width: 2 * radius,
-          height: 2 * radius,
-        };
-        return (
-          <View key={index} testID="stroke-number" style={[styles.number, frame]}>
-            <View style={[styles.circle, isNext && styles.nextCircle]} />
-            <AppText
-              font="bold"
-              color={isNext ? colors.textOnAccent : colors.modelAnnotation}
-              allowFontScaling={false}
-              // Digits sit below the middle of this font's line box.
-              style={{ fontSize, lineHeight: 1.25 * fontSize, marginBottom: 0.1 * fontSize }}
-            >
-              {index}
-            </AppText>
-          </View>
-        );
-      })}
+      {unwrittenStrokes.map((stroke) => (
+        <StrokeNumber
+          key={stroke.index}
+          stroke={stroke}
+          isNext={stroke.index === nextStrokeIndex}
+          size={size}
+        />
+      ))}
     </View>
   );
 }

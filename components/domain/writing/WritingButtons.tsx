@@ -1,10 +1,11 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { practiceStrings } from '../../../constants/strings/practice';
 import { MIN_TARGET_SIZE, practicePalettes } from '../../../constants/theme';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { useHasElapsed } from '../../../hooks/useHasElapsed';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import type { WritingSession } from '../../../hooks/useWritingSession';
 import type { WritingLayout } from '../../../lib/layout/writingLayout';
 import { Button, type ButtonProps } from '../../ui/Button';
@@ -30,8 +31,8 @@ const COMPACT_HEIGHTS = { icon: 24, text: 33 };
 /** Width of the main button relative to the others in a shared row. */
 const MAIN_BUTTON_FLEX = 1.35;
 
-/** A lift-off changes no prop of a tool button. */
-const ToolButton = memo(Button);
+/** A lift-off after the first changes no prop of a button. */
+const MemoizedButton = memo(Button);
 
 function getTools(session: WritingSession, hasShowOrder: boolean): ButtonAction[] {
   const disabled = session.strokes.length === 0 || session.isLocked;
@@ -57,13 +58,14 @@ export function WritingButtons({
 }: WritingButtonsProps): ReactElement {
   const fontScale = useFontScale();
   const isVerdictActionEnabled = useHasElapsed(session.verdict, DOUBLE_TAP_TIMEOUT_MS);
+  const handleCheck = useStableCallback(onCheck);
   const tools = getTools(session, hasShowOrder);
   const mainAction: ButtonAction = session.verdict
     ? { ...verdictAction, disabled: !isVerdictActionEnabled }
     : {
         label: practiceStrings.check,
         icon: 'checkmark-circle',
-        onPress: onCheck,
+        onPress: handleCheck,
         disabled: session.strokes.length === 0,
       };
 
@@ -79,20 +81,21 @@ export function WritingButtons({
   const isMirrored = !layout.isLandscape && layout.hand === 'left';
   const rowStyle = [styles.fill, isMirrored ? styles.mirroredRow : styles.row, { gap }];
 
+  const ownRowStyle = useMemo(() => ({ height: rowHeight }), [rowHeight]);
   const mainButton = (
-    <Button
+    <MemoizedButton
       palette={practicePalettes[session.step]}
       {...mainAction}
       icon={hasTwoRows || hasIcons ? mainAction.icon : undefined}
       size={hasTwoRows ? 'large' : size}
-      style={hasTwoRows ? { height: rowHeight } : styles.mainInRow}
+      style={hasTwoRows ? ownRowStyle : styles.mainInRow}
     />
   );
   return (
     <View style={[styles.fill, { gap }]}>
       <View style={rowStyle}>
         {tools.map(({ icon, ...tool }, index) => (
-          <ToolButton
+          <MemoizedButton
             key={index}
             {...tool}
             icon={hasIcons ? icon : undefined}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { shellStrings } from '../../../constants/strings/shell';
@@ -31,7 +31,7 @@ export interface TabBarProps {
 export function TabBar({ state, navigation, position }: TabBarProps): ReactElement {
   const { width, screenPadding } = useLayoutMode();
   const tabWidth = Math.min(MAX_TAB_WIDTH, (width - 2 * spacing.sm) / TABS.length);
-  const translateX = Animated.multiply(position, tabWidth);
+  const translateX = useMemo(() => Animated.multiply(position, tabWidth), [position, tabWidth]);
 
   return (
     <TopBar style={styles.bar}>
