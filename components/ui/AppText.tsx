@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { colors, fontFamilies, MAX_FONT_SCALE, textSizes } from '../../constants/theme';
+import { getIosTextStyle, type SizedTextStyle } from './getIosTextStyle';
 
 export type TextSize = keyof typeof textSizes;
 
@@ -21,19 +22,22 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  return (
-    <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[
-        styles.text,
-        textSizes[size],
-        { color, fontFamily: fontFamilies[font] },
-        isCentred && styles.centred,
-        style,
-      ]}
-      {...textProps}
-    />
-  );
+  const textStyle = [
+    styles.text,
+    textSizes[size],
+    { color, fontFamily: fontFamilies[font] },
+    isCentred && styles.centred,
+    style,
+  ];
+  const platformStyle =
+    Platform.OS === 'ios'
+      ? getIosTextStyle(
+          StyleSheet.flatten(textStyle) as SizedTextStyle,
+          textProps,
+          PixelRatio.getFontScale(),
+        )
+      : textStyle;
+  return <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={platformStyle} {...textProps} />;
 }
 
 const styles = StyleSheet.create({
