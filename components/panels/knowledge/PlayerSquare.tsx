@@ -61,13 +61,12 @@ export function PlayerSquare({
         </GlyphCanvas>
       </View>
       {strokeIndex !== undefined && (
-        <View style={styles.caption}>
-          <AppText
-            size="small"
-            font="bold"
-            color={palettes.brand.accent}
-            aria-live={mode === 'stepping' ? 'polite' : 'off'}
-          >
+        <View
+          aria-live={mode === 'stepping' ? 'polite' : 'off'}
+          collapsable={false}
+          style={styles.caption}
+        >
+          <AppText size="small" font="bold" color={palettes.brand.accent}>
             {describeStroke(strokes[strokeIndex - 1])}
           </AppText>
         </View>

@@ -32,7 +32,7 @@ export function SectionIndex({ headers, activeIndex, onSelect }: SectionIndexPro
     <ScrollView
       ref={scrollViewRef}
       role="toolbar"
-      aria-label={listStrings.index}
+      accessibilityLabel={listStrings.index}
       onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
       keyboardShouldPersistTaps="handled"
       scrollsToTop={false}
