@@ -6,6 +6,7 @@ import {
   useEffect,
   useState,
 } from 'react';
+import { AppState } from 'react-native';
 
 import { type AppStore, createAppStore } from '../lib/store/createAppStore';
 import type { Services } from '../types/services';
@@ -30,7 +31,11 @@ export function AppProvider({ services, children }: AppProviderProps): ReactElem
   }));
 
   useEffect(() => {
-    void value.store.getState().hydrateStore();
+    const { hydrateStore, saveChanges } = value.store.getState();
+    void hydrateStore();
+    // The system can end a background app before another Check would retry a failed write.
+    const subscription = AppState.addEventListener('change', saveChanges);
+    return () => subscription.remove();
   }, [value]);
 
   return <AppContext value={value}>{children}</AppContext>;

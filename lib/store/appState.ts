@@ -28,6 +28,8 @@ export interface AppState {
   setPracticeView(view: PracticeView): void;
   /** Updates `progress` synchronously, then writes progress and the attempt. */
   recordAttempt(attempt: NewAttempt): void;
+  /** Writes what failed writes left unsaved. With nothing unsaved it makes no storage call. */
+  saveChanges(): void;
   /** Resolves to at most 20 attempts, oldest first. Rejects when the read fails. */
   loadAttempts(kanjiId: string, step: Step): Promise<Attempt[]>;
   /** Like `loadAttempts`, but resolves to each attempt's errors and decodes no strokes. */

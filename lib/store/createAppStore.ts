@@ -85,6 +85,7 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
         return true;
       },
 
+      saveChanges: () => persistence.saveChanges(),
       setPracticeView: (practiceView) => set({ practiceView }),
       dismissWriteFailure: () => set({ hasWriteFailure: false }),
       clearNewFlower: () => set({ newFlowerKanjiId: null }),
