@@ -1,5 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 import { StrokeAnimation } from '../../components/domain/glyph/StrokeAnimation';
 import { swapStrokes } from '../../dev/handwriting/injectMistakes';
@@ -60,6 +60,30 @@ describe('a pass', () => {
     await pressControl(/Back to List/);
 
     expect(app.getPathname()).toBe('/');
+  });
+
+  test('does not leave a tab that was opened before the flower played', async () => {
+    const app = await openPractice('寸', [1, 2]);
+    await checkStrokes(CORRECT_STROKES);
+
+    await pressControl(/Settings/, 'tab');
+    await advanceTime(1000);
+    await advanceTime(6000);
+
+    expect(app.getPathname()).toBe('/settings');
+  });
+
+  test('that failed to save is saved when the app enters the background', async () => {
+    const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
+    const { storage } = await openPractice('寸', [1, 2]);
+    storage.injectFault('setItem', 'throw');
+    await checkStrokes(CORRECT_STROKES);
+    storage.clearFaults();
+
+    addEventListener.mock.calls.forEach(([, listener]) => listener('background'));
+    await advanceTime(0);
+
+    expect(storage.entries.get('progress')).toContain('"flower":true');
   });
 });
 

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 
 import { practiceStrings, verdictStrings } from '../../../constants/strings/practice';
 import { palettes, practicePalettes } from '../../../constants/theme';
@@ -32,7 +32,7 @@ const FLOWER_DELAY_MS = 1100;
 
 /** What follows Check in the Practice tab: another try, the next step or the flower. */
 export function useStepFlow(session: WritingSession): StepFlow {
-  const { kanji, step, strokes, verdict } = session;
+  const { kanji, step, strokes, verdict, clearInk } = session;
   const { store } = useAppContext();
   const progress = useAppStore((state) => state.progress[kanji.id]);
   const [nextStep, setNextStep] = useState<Step>(step);
@@ -44,6 +44,20 @@ export function useStepFlow(session: WritingSession): StepFlow {
     return () => clearTimeout(timeout);
   }, [flower]);
 
+  const dismissFlower = useCallback(() => {
+    setFlower(null);
+    clearInk();
+  }, [clearInk]);
+
+  // A celebration that outlived Practice's focus would cover another screen and then open List.
+  const hasCelebration = flower !== null;
+  useFocusEffect(
+    useCallback(
+      () => (hasCelebration ? dismissFlower : undefined),
+      [hasCelebration, dismissFlower],
+    ),
+  );
+
   function checkInk(): void {
     if (session.checkInk().result === 'fail') return;
     const destination = getDestinationAfterPass(progress, step);
@@ -53,7 +67,7 @@ export function useStepFlow(session: WritingSession): StepFlow {
 
   function getVerdictAction(): ButtonAction {
     if (verdict?.result === 'fail') {
-      return { label: practiceStrings.tryAgain, icon: 'refresh', onPress: session.clearInk };
+      return { label: practiceStrings.tryAgain, icon: 'refresh', onPress: clearInk };
     }
     if (flower) {
       return {
@@ -72,8 +86,7 @@ export function useStepFlow(session: WritingSession): StepFlow {
   }
 
   function closeFlower(): void {
-    setFlower(null);
-    session.clearInk();
+    dismissFlower();
     router.navigate('/');
   }
 
