@@ -22,6 +22,9 @@ async function gradeFile(filePath: string): Promise<void> {
   }
 }
 
+// A reader such as `head` may close the pipe before the last verdict.
+process.stdout.on('error', () => process.exit(1));
+
 const filePaths = process.argv.slice(2);
 if (filePaths.length === 1) {
   gradeFile(filePaths[0]).catch((error: Error) => reportFailure(error.message));

@@ -4,7 +4,7 @@ import { getDistance } from '../geometry/polyline';
 import { getScale, IDENTITY_TRANSFORM } from '../geometry/transform';
 import { compareSignatures, type StrokePair } from './assignStrokes';
 import { fitTransform, measureMoments } from './fitTransform';
-import { matchAnywhere, matchFrom, type Match } from './matchStrokes';
+import { matchAnywhere, matchInPosition, type Match } from './matchStrokes';
 import { createSignatures, transformSignature, type Signatures } from './signature';
 import { ALIGNMENT_THRESHOLDS } from './thresholds';
 
@@ -45,7 +45,7 @@ function getDistances({ ink, model }: Signatures, { pairs, modelToInk }: Match):
 /** Assigns strokes that were traced over the model. The model stays where it is drawn. */
 export function alignTracing(inkPaths: Point[][], modelPaths: Point[][]): Alignment {
   return {
-    pairs: matchFrom(createSignatures(inkPaths, modelPaths), IDENTITY_TRANSFORM).pairs,
+    pairs: matchInPosition(createSignatures(inkPaths, modelPaths)).pairs,
     modelToInk: IDENTITY_TRANSFORM,
     isFromMemory: false,
     typicalDeviation: 0,

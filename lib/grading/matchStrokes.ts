@@ -12,22 +12,17 @@ export interface Match {
   modelToInk: AffineTransform;
 }
 
-function assignUnder({ ink, model }: Signatures, modelToInk: AffineTransform): StrokePair[] {
-  return assignStrokes(
-    ink,
-    model.map((signature) => transformSignature(signature, modelToInk)),
-  );
+function matchUnder({ ink, model }: Signatures, modelToInk: AffineTransform): Match {
+  const positionedModel = model.map((signature) => transformSignature(signature, modelToInk));
+  return { pairs: assignStrokes(ink, positionedModel), modelToInk };
 }
 
-/** Assigns the strokes, fits the model to the assigned strokes, and assigns once more. */
-export function matchFrom(signatures: Signatures, initial: AffineTransform): Match {
-  const moments = assignUnder(signatures, initial).map((pair) => measureMoments(signatures, pair));
-  const modelToInk = fitTransform(
-    moments,
-    moments.map(() => 1),
-    initial,
-  );
-  return { pairs: assignUnder(signatures, modelToInk), modelToInk };
+/** Fits the model to the assigned strokes, and assigns once more. */
+function refineMatch(signatures: Signatures, match: Match): Match {
+  const moments = match.pairs.map((pair) => measureMoments(signatures, pair));
+  const weights = moments.map(() => 1);
+  const modelToInk = fitTransform(moments, weights, match.modelToInk);
+  return matchUnder(signatures, modelToInk);
 }
 
 /** With unequal counts, the ink may be the beginning of the character, all of it, or any part. */
@@ -46,8 +41,15 @@ function getTotalCost({ pairs }: Match): number {
 export function matchAnywhere(signatures: Signatures): Match {
   const { minCostGain } = ALIGNMENT_THRESHOLDS;
   return listInitialTransforms(signatures)
-    .map((initial) => matchFrom(signatures, initial))
+    .map((initial) => refineMatch(signatures, matchUnder(signatures, initial)))
     .reduce((best, match) =>
       getTotalCost(match) + minCostGain < getTotalCost(best) ? match : best,
     );
+}
+
+/** Matches a tracing. A fit is needed only to rule out that an offset has caused a misorder. */
+export function matchInPosition(signatures: Signatures): Match {
+  const match = matchUnder(signatures, IDENTITY_TRANSFORM);
+  const isInOrder = match.pairs.every(({ inkIndex, modelIndex }) => inkIndex === modelIndex);
+  return isInOrder ? match : refineMatch(signatures, match);
 }

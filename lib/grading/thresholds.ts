@@ -169,7 +169,7 @@ export const ENDING_THRESHOLDS = {
 export const HOOK_THRESHOLDS = {
   minAngle: 60,
   /** A greater turn is a turn to the other side. */
-  maxAngle: 215,
+  maxAngle: 235,
   /** Minimum length of a hook where the model has one. At a stop it must exceed tremor and slip. */
   minFlickedLength: 1.2,
   minStoppedLength: 3,
@@ -179,6 +179,6 @@ export const HOOK_THRESHOLDS = {
   /** A hook closes a box when its tip is this close to the end of another stroke. */
   maxClosingGap: 6,
   /** The direction before a hook is measured between these distances from its rounded corner. */
-  approachStart: 11,
-  approachEnd: 3,
+  approachStart: 16,
+  approachEnd: 6,
 };
