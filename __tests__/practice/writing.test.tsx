@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import PagerView from 'react-native-pager-view';
@@ -6,8 +6,11 @@ import PagerView from 'react-native-pager-view';
 import { InkGlyph } from '../../components/domain/glyph/InkGlyph';
 import { LiveInk } from '../../components/domain/writing/LiveInk';
 import { traceKanji } from '../../dev/handwriting/traceKanji';
+import { createStorageEntries } from '../../dev/storage/createStorageEntries';
+import { createMemoryStorage } from '../../dev/storage/memoryStorage';
 import { getKanji } from '../../lib/kanji/kanjiData';
 import { getWrittenStrokeCount, openPractice, pressControl } from '../support/openPractice';
+import { renderApp } from '../support/renderApp';
 import { advanceTime, createTouchEmitter, writeStrokes } from '../support/writeStrokes';
 
 const STROKES = traceKanji(getKanji('寸'), { sampleRateHz: 30 });
@@ -233,6 +236,18 @@ describe('navigation', () => {
     await openPractice(kanjiId);
 
     expect(screen.getByRole('button', { name })).toBeDisabled();
+  });
+
+  test('a tap on the current tile does not render Practice', async () => {
+    const entries = createStorageEntries({ settings: { hasSeenHowToWrite: true } });
+    await renderApp({ storage: createMemoryStorage(entries) });
+    await advanceTime(0);
+    const { props } = screen.UNSAFE_getByType(InkGlyph);
+
+    fireEvent.press(screen.getByLabelText('胃'));
+    await advanceTime(0);
+
+    expect(screen.UNSAFE_getByType(InkGlyph).props === props).toBe(true);
   });
 
   test('the first visit opens How to write', async () => {
