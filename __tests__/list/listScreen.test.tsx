@@ -159,7 +159,7 @@ describe('cards', () => {
 
     await earnFlowerInPractice('亡');
 
-    expect(screen.getByRole('heading', { name: 'ぜんぶ花まる！' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: '花まる 満開！' })).toBeOnTheScreen();
   });
 });
 

@@ -6,7 +6,7 @@ export const aboutStrings = {
   privacyTitle: { text: 'プライバシー', caption: 'Privacy' },
   noData: { text: '情報は何も集めません', caption: 'This app collects no data' },
   noDataDescription:
-    'インターネットには つながらず、登録も広告もありません。練習の記録と設定は、この機器の中だけに残ります。',
+    'インターネットには つながらず、登録も広告もありません。\n練習の記録と設定は、この機器の中だけに残ります。',
 
   dataTitle: { text: '漢字のデータ', caption: 'Kanji data' },
   /** `name` selects the licence text in assets/data/licences.json. */

@@ -14,7 +14,7 @@ export const errorKindLabels: Record<ErrorKind, { text: string; caption: string 
 /** What the child should do. `index` is the 1-based index of the model stroke. */
 export const errorAdvice: Record<ErrorKind | ErrorDetail, (index: number) => string> = {
   order: (index) => `この線は ${index}画目に書くよ`,
-  direction: () => '反対がわから書き始めよう',
+  direction: () => '反対側から書き始めよう',
   shape: () => 'お手本の形をよく見て書こう',
   displaced: () => 'お手本と同じ場所に書こう',
   tooShort: () => 'もう少し長く書こう',

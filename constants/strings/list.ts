@@ -1,7 +1,7 @@
 export const listStrings = {
   counter: { text: '花まる', caption: 'flowers' },
-  complete: { text: 'ぜんぶ花まる！', caption: 'All flowers' },
-  completeMessage: '6年生の漢字を ぜんぶ書けたね。\nほんとうに おめでとう！',
+  complete: { text: '花まる 満開！', caption: 'All flowers' },
+  completeMessage: '6年生の漢字を 全部書けたね。\n本当に おめでとう！',
   start: { text: 'はじめよう', caption: 'Start' },
   resume: { text: 'つづきから', caption: 'Continue' },
   next: { text: '次の字へ', caption: 'Continue' },

@@ -38,6 +38,7 @@ export const coachingStrings = {
     hook: 'さいごに ぴょんと はねる',
     sweep: 'さいごに すうっと はらう',
   },
+  strokeOverlines: { first: 'はじめは', next: 'つぎは' },
   formatNextStroke: (index: number, endingName: string): string => `${index}画目・${endingName}`,
   hintTitles: { rewrite: '1画もどして 書き直そう', remove: '1画もどそう' },
   finished: { title: 'さいごまで書けたね', message: '「答え合わせ」をおしてみよう' },

@@ -75,7 +75,7 @@ export const reportStrings = {
   modelCharacter: 'お手本',
   explanationsByKind: {
     order: '書く順番がお手本とちがいます',
-    direction: '反対がわから書いています',
+    direction: '反対側から書いています',
     shape: '形や位置がお手本とちがいます',
     ending: '線の終わり方がちがいます',
     overshoot: '線が長すぎます',

@@ -18,7 +18,7 @@ export const settingsStrings = {
   endingCheck: { text: 'とめ・はね・はらい', caption: 'Ending check' },
   endingCheckDescription: '画の終わり方も見ます',
   overshootCheck: { text: 'はみ出し', caption: 'Overshoot check' },
-  overshootCheckDescription: '画の つき出しすぎも見ます',
+  overshootCheckDescription: '線の はみ出しも見ます',
   gradingFootnote: '設定を変えても、集めた花まるは そのままです。',
   hand: { text: '書く手', caption: 'Writing hand' },
   hands: {

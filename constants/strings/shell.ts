@@ -13,9 +13,9 @@ export const shellStrings = {
     caption: "Progress can't be saved right now.",
   },
   writeFailure: {
-    text: '記録を残せませんでした。次にもう一度ためします。',
+    text: '記録を残せませんでした。また ためします。',
     caption: "Couldn't save. It will be retried with the next save.",
   },
   crashTitle: { text: 'うまく表示できませんでした', caption: 'Something went wrong' },
-  crashMessage: 'ごめんね。集めた花まるは そのままだよ。漢字表から続けよう。',
+  crashMessage: 'ごめんね。集めた花まるは そのままだよ。\n漢字表から続けよう。',
 };
