@@ -23,7 +23,7 @@ const TITLE_HEIGHT = 44;
 const NOTE_ICON_SPACE = 30;
 /** The banner's picture is square, so a taller banner leaves its text too little width. */
 const MAX_BANNER_ASPECT_RATIO = 0.4;
-const STRIP_CELL_SIZES = { min: 27, preferred: 44, max: 72 };
+const STRIP_CELL_SIZES = { min: 27, preferred: 40, max: 72 };
 const STRIP_ROW_COUNTS = [1, 2, 3];
 
 /** A character is at most one em wide. Line-breaking rules can move one to the next line. */

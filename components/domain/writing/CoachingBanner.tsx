@@ -3,10 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, type Palette, radii, spacing } from '../../../constants/theme';
 import { useFontScale } from '../../../hooks/useFontScale';
+import { getBannerLayout } from '../../../lib/layout/bannerLayout';
+import type { Size } from '../../../lib/layout/rect';
+import { AppText } from '../../ui/AppText';
 import { FittedText } from '../../ui/FittedText';
 import { Icon, type IconName } from '../../ui/Icon';
 
 export interface CoachingMessage {
+  /** A word that introduces the title, shown where the banner is high enough. */
+  overline?: string;
   title: string;
   message: string;
   palette: Palette;
@@ -14,32 +19,25 @@ export interface CoachingMessage {
   picture: IconName | ((size: number) => ReactNode);
 }
 
-interface CoachingBannerProps extends CoachingMessage {
-  /** In points. The picture and the text scale with it. */
-  height: number;
-}
+/** `width` and `height` are in points. The picture and the text scale with them. */
+type CoachingBannerProps = CoachingMessage & Size;
 
-/** The first row whose `minHeight` the banner meets applies. */
-const SCALES = [
-  { minHeight: 120, padding: spacing.md, title: 'subtitle', message: 'body', lineCount: 2 },
-  { minHeight: 80, padding: 10, title: 'subtitle', message: 'body', lineCount: 2 },
-  { minHeight: 54, padding: 6, title: 'label', message: 'small', lineCount: 1 },
-] as const;
-const MIN_SCALE = { padding: spacing.xs, title: 'small', message: 'small', lineCount: 1 } as const;
-const MAX_ICON_CIRCLE_SIZE = 48;
+const ICON_MARGIN = spacing.xs;
 
 /** A tinted row that says what to do now. */
 export function CoachingBanner({
+  overline,
   title,
   message,
   palette,
   picture,
+  width,
   height,
 }: CoachingBannerProps): ReactElement {
-  const fontScale = useFontScale();
-  const scale = SCALES.find(({ minHeight }) => height >= minHeight * fontScale) ?? MIN_SCALE;
-  const pictureSize = height - 2 * scale.padding;
-  const circleSize = Math.min(MAX_ICON_CIRCLE_SIZE, pictureSize - spacing.sm);
+  const hasIcon = typeof picture === 'string';
+  const layout = getBannerLayout({ width, height }, { title, hasIcon }, useFontScale());
+  const { padding, gap, pictureSize } = layout;
+  const circleSize = pictureSize - 2 * ICON_MARGIN;
 
   return (
     <View
@@ -47,21 +45,22 @@ export function CoachingBanner({
       aria-live="polite"
       style={[
         styles.banner,
-        { height, paddingHorizontal: scale.padding, backgroundColor: palette.tint },
+        { height, gap, paddingHorizontal: padding, backgroundColor: palette.tint },
       ]}
     >
-      {typeof picture === 'function' ? (
-        picture(pictureSize)
-      ) : (
+      {hasIcon ? (
         <View style={[styles.iconCircle, { width: circleSize, height: circleSize }]}>
           <Icon name={picture} size={0.55 * circleSize} color={palette.accent} />
         </View>
+      ) : (
+        picture(pictureSize)
       )}
-      <View style={styles.text}>
-        <FittedText size={scale.title} font="bold" color={palette.accent}>
+      <View style={[styles.text, layout.hasOverline && styles.spacedText]}>
+        {layout.hasOverline && overline && <AppText color={colors.textMuted}>{overline}</AppText>}
+        <FittedText size={layout.titleSize} font="bold" color={palette.accent}>
           {title}
         </FittedText>
-        <FittedText size={scale.message} numberOfLines={scale.lineCount}>
+        <FittedText size={layout.messageSize} numberOfLines={layout.messageLineCount}>
           {message}
         </FittedText>
       </View>
@@ -70,13 +69,14 @@ export function CoachingBanner({
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, borderRadius: radii.lg },
+  banner: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.lg },
   iconCircle: {
     alignItems: 'center',
     justifyContent: 'center',
-    marginLeft: spacing.xs,
+    marginLeft: ICON_MARGIN,
     borderRadius: radii.full,
     backgroundColor: colors.surface,
   },
   text: { flex: 1 },
+  spacedText: { gap: spacing.xxs },
 });

@@ -34,7 +34,7 @@ export function CoachingCard({ session, size }: CoachingCardProps): ReactElement
   const note = step === 1 ? kanji.writingHint : coachingStrings.formatMeaning(kanji.meaning);
   const layout = getCoachingLayout(size, note.length, useFontScale());
   const message = getTracingMessage(session, latestError) ?? getCoachingMessage(session);
-  if (!layout) return <CoachingBanner {...message} height={size.height} />;
+  if (!layout) return <CoachingBanner {...message} width={size.width} height={size.height} />;
 
   const { padding, gap, hasTitle, reference } = layout;
   const strip = step === 1 ? fitStrokeStrip(kanji.strokeCount, reference) : undefined;
@@ -47,7 +47,7 @@ export function CoachingCard({ session, size }: CoachingCardProps): ReactElement
       {hasTitle && (
         <CaptionedLabel label={coachingStrings.titles[step]} size="subtitle" isHeading />
       )}
-      <CoachingBanner {...message} height={bannerHeight} />
+      <CoachingBanner {...message} width={reference.width} height={bannerHeight} />
       <HintLine text={note} />
       {strip && <TracingStrip kanji={kanji} nextStrokeIndex={strokes.length + 1} {...strip} />}
       {hasWords && <WordClues kanji={kanji} isAnswerHidden={step === 3} {...reference} />}

@@ -52,6 +52,7 @@ export function getTracingMessage(
   const { index, displayEnding } = nextStroke;
   const palette = practicePalettes[step];
   return {
+    overline: coachingStrings.strokeOverlines[index === 1 ? 'first' : 'next'],
     title: coachingStrings.formatNextStroke(index, coachingStrings.endingNames[displayEnding]),
     message: coachingStrings.endingAdvice[displayEnding],
     palette,
