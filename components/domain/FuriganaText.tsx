@@ -15,6 +15,8 @@ interface FuriganaTextProps {
 
 const FURIGANA_SCALE = 0.42;
 const MIN_FURIGANA_SIZE = 10;
+/** With this margin a blank is as high as a line of base text, so all furigana align. */
+const BLANK_TOP_MARGIN = 3;
 const BLANK_PALETTE = practicePalettes[3];
 
 /** A word or phrase on one line, with the reading above each kanji. */
@@ -24,7 +26,7 @@ export function FuriganaText({
   blankedKanjiId,
 }: FuriganaTextProps): ReactElement {
   const furiganaSize = Math.max(MIN_FURIGANA_SIZE, Math.round(fontSize * FURIGANA_SCALE));
-  const blankSize = Math.round(fontSize * 1.15);
+  const blankSize = Math.round(fontSize * 1.2) - BLANK_TOP_MARGIN;
   const blankStyle = { width: blankSize, height: blankSize, borderRadius: blankSize / 5 };
 
   return (
@@ -58,7 +60,7 @@ const styles = StyleSheet.create({
   segment: { alignItems: 'center' },
   blank: {
     marginHorizontal: spacing.xxs,
-    marginTop: 1,
+    marginTop: BLANK_TOP_MARGIN,
     borderWidth: 2,
     borderStyle: 'dashed',
     borderColor: BLANK_PALETTE.accent,

@@ -39,11 +39,7 @@ export function KanjiHeader({ kanji, isAnswerHidden, size }: KanjiHeaderProps): 
 
   const padding = Math.min(spacing.md, (size.height - MIN_TARGET_SIZE) / 2);
   const isCompact = padding < spacing.md;
-  const contentSize = {
-    width: size.width - 2 * (padding + MIN_TARGET_SIZE + spacing.xs),
-    height: size.height - 1.25 * padding,
-  };
-  const Content = isAnswerHidden ? WordPrompt : KanjiSummary;
+  const contentWidth = size.width - 2 * (padding + MIN_TARGET_SIZE + Math.max(spacing.xs, padding));
 
   return (
     <Card style={[styles.card, isCompact && styles.compactCard, { paddingHorizontal: padding }]}>
@@ -54,7 +50,11 @@ export function KanjiHeader({ kanji, isAnswerHidden, size }: KanjiHeaderProps): 
         onPress={() => selectNeighbour(-1)}
       />
       <View style={styles.content}>
-        <Content kanji={kanji} {...contentSize} />
+        {isAnswerHidden ? (
+          <WordPrompt kanji={kanji} width={contentWidth} height={size.height} />
+        ) : (
+          <KanjiSummary kanji={kanji} width={contentWidth} height={size.height - 1.25 * padding} />
+        )}
       </View>
       <IconButton
         icon="chevron-forward"

@@ -17,6 +17,8 @@ interface KanjiSummaryProps extends Size {
 }
 
 const GLYPH_HEIGHT_FRACTION = 0.76;
+/** In ems. A kanji sits below the middle of the handwriting font's line box. */
+const GLYPH_BOTTOM_MARGIN = 0.12;
 /** The first row whose `minHeight` the summary meets, at font scale 1, applies. */
 const READING_SIZES = [
   { minHeight: 65, size: 'title' },
@@ -35,7 +37,9 @@ export function KanjiSummary({ kanji, width, height }: KanjiSummaryProps): React
 
   return (
     <View accessible role="heading" style={styles.row}>
-      <GlyphText fontSize={glyphSize}>{kanji.id}</GlyphText>
+      <GlyphText fontSize={glyphSize} style={{ marginBottom: GLYPH_BOTTOM_MARGIN * glyphSize }}>
+        {kanji.id}
+      </GlyphText>
       <View style={{ maxWidth: textWidth }}>
         <FittedText size={readingSize} font="handwriting">
           {readings.join(practiceStrings.readingSeparator)}

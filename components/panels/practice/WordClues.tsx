@@ -16,7 +16,7 @@ interface WordCluesProps extends Size {
 export const MIN_WORD_CLUES_HEIGHT = 52;
 const MIN_TILE_WIDTH = 140;
 const GAP = spacing.sm;
-const MAX_FONT_SIZE = 32;
+const MAX_FONT_SIZE = 28;
 
 /** The kanji's words: read in Step 2, and blanked as further clues in Step 3. */
 export const WordClues = memo(function WordClues({
@@ -26,7 +26,9 @@ export const WordClues = memo(function WordClues({
   height,
 }: WordCluesProps): ReactElement {
   const rowCount = height >= 2 * MIN_WORD_CLUES_HEIGHT + GAP ? 2 : 1;
-  const usages = kanji.usages.slice(0, rowCount * Math.floor(width / MIN_TILE_WIDTH));
+  // A word of one character would be a blank alone, which is no clue.
+  const clues = kanji.usages.filter(({ word }) => !isAnswerHidden || word !== kanji.id);
+  const usages = clues.slice(0, rowCount * Math.floor(width / MIN_TILE_WIDTH));
   const columnCount = Math.ceil(usages.length / rowCount);
   const tileSize = {
     width: Math.floor((width + GAP) / columnCount - GAP),

@@ -25,9 +25,6 @@ interface QuestionViewProps {
   onSubmit: (answer: QuizAnswer) => void;
 }
 
-/** Part of the header's height that the prompt fills. */
-const PROMPT_HEIGHT_RATIO = 0.82;
-
 /** Step 3 with one Check and no Show order. One instance serves every question. */
 export function QuestionView({ kanji, isLast, onSubmit }: QuestionViewProps): ReactElement {
   const { store } = useAppContext();
@@ -68,7 +65,7 @@ export function QuestionView({ kanji, isLast, onSubmit }: QuestionViewProps): Re
               <WordPrompt
                 kanji={kanji}
                 width={layout.header.width - 2 * spacing.lg}
-                height={layout.header.height * PROMPT_HEIGHT_RATIO}
+                height={layout.header.height}
               />
             </Card>
           </Slot>
