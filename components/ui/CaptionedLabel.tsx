@@ -11,6 +11,7 @@ interface CaptionedLabelProps {
   /** The caption goes under the text (`stacked`, `centred`) or after it (`inline`). */
   layout?: 'stacked' | 'centred' | 'inline';
   size?: TextSize;
+  captionSize?: TextSize;
   /** Applies to both lines. By default the caption is muted. */
   color?: string;
   isHeading?: boolean;
@@ -31,6 +32,7 @@ export const CaptionedLabel = memo(function CaptionedLabel({
   color,
   isHeading = false,
   isFitted = false,
+  captionSize = layout === 'inline' || isHeading ? 'small' : 'caption',
 }: CaptionedLabelProps): ReactElement {
   const isCentred = layout === 'centred';
   const Line = isFitted ? FittedText : AppText;
@@ -45,11 +47,7 @@ export const CaptionedLabel = memo(function CaptionedLabel({
       >
         {label.text}
       </Line>
-      <Line
-        size={layout === 'inline' || isHeading ? 'small' : 'caption'}
-        color={color ?? colors.textMuted}
-        isCentred={isCentred}
-      >
+      <Line size={captionSize} color={color ?? colors.textMuted} isCentred={isCentred}>
         {label.caption}
       </Line>
     </View>

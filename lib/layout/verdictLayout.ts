@@ -9,6 +9,7 @@ import { getPointAtLength, getPolylineLength, resamplePolyline } from '../geomet
 import { transformPoints } from '../geometry/transform';
 import { INK_WIDTH } from '../ink/inkOutline';
 import { type BubblePosition, layOutBubbles } from './bubbleLayout';
+import { estimateTextWidth } from './estimateTextWidth';
 import { createPointCounter, type PointCounter } from './pointCounter';
 import type { Rect } from './rect';
 
@@ -20,10 +21,19 @@ export interface VerdictLayoutInput {
   size: number;
 }
 
+/** Lengths are in points. */
+interface BubbleMetrics {
+  /** Of the touch target, which includes a margin around the bubble. */
+  height: number;
+  numberSize: number;
+  reasonSize: keyof typeof textSizes;
+}
+
 export interface Bubble extends BubblePosition {
   error: GradingError;
   /** False when the bubble shows only its number. */
   hasReason: boolean;
+  metrics: BubbleMetrics;
 }
 
 /** Positions inside the square, in points. */
@@ -33,6 +43,13 @@ export interface VerdictLayout {
   bubbles: Bubble[];
 }
 
+const REGULAR_BUBBLE: BubbleMetrics = {
+  height: MIN_TARGET_SIZE,
+  numberSize: 28,
+  reasonSize: 'small',
+};
+const LARGE_BUBBLE: BubbleMetrics = { height: 52, numberSize: 34, reasonSize: 'label' };
+const MIN_SQUARE_SIZE_FOR_LARGE_BUBBLES = 520;
 /** Enough for every stroke of the densest kanji. Further errors appear in the list only. */
 const MAX_BUBBLE_COUNT = 20;
 const MAX_REASON_COUNT = 4;
@@ -81,21 +98,24 @@ function findFailMarkRect(countInkPoints: PointCounter, size: number): Rect {
     );
 }
 
-/** A Japanese character is one em wide, and a Latin one about half of that. */
-function getReasonBubbleWidth({ kind }: GradingError): number {
+function getReasonBubbleWidth({ kind }: GradingError, metrics: BubbleMetrics): number {
   const { text, caption } = errorKindLabels[kind];
   const textWidth = Math.max(
-    text.length * textSizes.small.fontSize,
-    caption.length * textSizes.caption.fontSize * 0.55,
+    estimateTextWidth(text, textSizes[metrics.reasonSize].fontSize),
+    estimateTextWidth(caption, textSizes.caption.fontSize),
   );
-  return MIN_TARGET_SIZE + Math.ceil(textWidth) + spacing.md;
+  return metrics.height + Math.ceil(textWidth) + spacing.md;
 }
 
-function hasRoomForReasons(errors: readonly GradingError[], size: number): boolean {
-  const totalWidth = errors.reduce((sum, error) => sum + getReasonBubbleWidth(error), 0);
+function hasRoomForReasons(
+  errors: readonly GradingError[],
+  metrics: BubbleMetrics,
+  size: number,
+): boolean {
+  const totalWidth = errors.reduce((sum, error) => sum + getReasonBubbleWidth(error, metrics), 0);
   return (
     errors.length <= MAX_REASON_COUNT &&
-    totalWidth * MIN_TARGET_SIZE <= MAX_REASON_COVERAGE * size * size
+    totalWidth * metrics.height <= MAX_REASON_COVERAGE * size * size
   );
 }
 
@@ -104,7 +124,8 @@ function getFailLayout(input: VerdictLayoutInput): VerdictLayout {
   const scale = size / GRID_SIZE;
   const scalePoint = ({ x, y }: Point): Point => ({ x: x * scale, y: y * scale });
   const errors = verdict.errors.slice(0, MAX_BUBBLE_COUNT);
-  const hasReason = hasRoomForReasons(errors, size);
+  const metrics = size >= MIN_SQUARE_SIZE_FOR_LARGE_BUBBLES ? LARGE_BUBBLE : REGULAR_BUBBLE;
+  const hasReason = hasRoomForReasons(errors, metrics, size);
   const requests = errors.map((error) => {
     const polyline = getErrorPolyline(error, input);
     const anchors = listAnchors(error.kind, polyline).map(scalePoint);
@@ -112,8 +133,8 @@ function getFailLayout(input: VerdictLayoutInput): VerdictLayout {
       // A bare number keeps to the preferred anchor, as the numbers of Step 1 do.
       anchors: hasReason ? anchors : anchors.slice(0, 1),
       strokePoints: samplePolyline(polyline).map(scalePoint),
-      width: hasReason ? getReasonBubbleWidth(error) : MIN_TARGET_SIZE,
-      height: MIN_TARGET_SIZE,
+      width: hasReason ? getReasonBubbleWidth(error, metrics) : metrics.height,
+      height: metrics.height,
     };
   });
 
@@ -128,7 +149,7 @@ function getFailLayout(input: VerdictLayoutInput): VerdictLayout {
   const clearance = (scale * INK_WIDTH) / 2 + (hasReason ? spacing.xs : -spacing.sm);
   const area = { squareSize: size, countInkPoints, clearance, obstacles: [mark] };
   const bubbles = layOutBubbles(requests, area).flatMap((position, index) =>
-    position ? [{ ...position, error: errors[index], hasReason }] : [],
+    position ? [{ ...position, error: errors[index], hasReason, metrics }] : [],
   );
   return { mark, bubbles };
 }

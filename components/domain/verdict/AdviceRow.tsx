@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, type Palette, radii, spacing } from '../../../constants/theme';
+import { colors, type Palette, radii } from '../../../constants/theme';
 import { useFontScale } from '../../../hooks/useFontScale';
 import type { Label } from '../../../types/label';
 import { AppText } from '../../ui/AppText';
@@ -57,7 +57,7 @@ export function AdviceRow({ advice, height }: AdviceRowProps): ReactElement {
             </AppText>
           </FittedText>
         ) : (
-          <CaptionedLabel label={title} layout="inline" />
+          <CaptionedLabel label={title} layout="inline" captionSize="caption" />
         )}
         <FittedText size={isCompact ? 'small' : 'body'} numberOfLines={isCompact ? 1 : 2}>
           {message}
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radii.lg,
   },
-  growingRow: { paddingVertical: spacing.sm },
+  growingRow: { paddingVertical: 6 },
   compactRow: { gap: 6, paddingHorizontal: 6 },
   text: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { errorKindLabels } from '../../../constants/strings/errors';
-import { colors, palettes, radii, shadows, spacing } from '../../../constants/theme';
+import { colors, palettes, radii, shadows, spacing, textSizes } from '../../../constants/theme';
 import type { Bubble } from '../../../lib/layout/verdictLayout';
 import { FittedText } from '../../ui/FittedText';
 import { PressableSurface } from '../../ui/PressableSurface';
@@ -20,8 +20,9 @@ interface ErrorBubbleProps {
 const REASON_TEXT = { color: palettes.fail.accent, allowFontScaling: false, isCentred: true };
 
 export function ErrorBubble({ bubble, isDimmed, onPress }: ErrorBubbleProps): ReactElement {
-  const { error, rect, hasReason } = bubble;
+  const { error, rect, hasReason, metrics } = bubble;
   const { text, caption } = errorKindLabels[error.kind];
+  const lineHeight = textSizes[metrics.reasonSize].fontSize + spacing.xxs;
   return (
     <PressableSurface
       accessibilityLabel={formatErrorLabel(error)}
@@ -29,10 +30,15 @@ export function ErrorBubble({ bubble, isDimmed, onPress }: ErrorBubbleProps): Re
       style={[styles.target, rect, isDimmed && styles.dimmed]}
     >
       <View style={[styles.bubble, hasReason && styles.reasonBubble]}>
-        <ErrorNumber error={error} />
+        <ErrorNumber error={error} size={metrics.numberSize} />
         {hasReason && (
           <View style={styles.reason}>
-            <FittedText {...REASON_TEXT} size="small" font="bold" style={styles.reasonText}>
+            <FittedText
+              {...REASON_TEXT}
+              size={metrics.reasonSize}
+              font="bold"
+              style={{ lineHeight }}
+            >
               {text}
             </FittedText>
             <FittedText {...REASON_TEXT} size="caption">
@@ -59,8 +65,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'stretch',
-    height: 40,
-    marginHorizontal: spacing.xxs,
+    flex: 1,
+    margin: spacing.xxs,
     paddingLeft: spacing.xs,
     paddingRight: spacing.sm,
     borderWidth: 1.5,
@@ -69,5 +75,4 @@ const styles = StyleSheet.create({
   },
   dimmed: { opacity: 0.25 },
   reason: { flex: 1 },
-  reasonText: { lineHeight: 16 },
 });

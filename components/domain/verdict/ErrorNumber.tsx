@@ -6,18 +6,28 @@ import type { StrokeError } from '../../../types/grading';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 
+interface ErrorNumberProps {
+  error: StrokeError;
+  /** Diameter in points. */
+  size?: number;
+}
+
+/** As a fraction of the diameter. */
+const SYMBOL_SIZE = 0.55;
+
 /** The red disc that links a bubble to its row. An error of the whole character has an icon. */
-export function ErrorNumber({ error }: { error: StrokeError }): ReactElement {
+export function ErrorNumber({ error, size = 28 }: ErrorNumberProps): ReactElement {
+  const symbolSize = Math.round(SYMBOL_SIZE * size);
   return (
-    <View style={styles.disc}>
+    <View style={[styles.disc, { width: size, height: size }]}>
       {error.kind === 'tooSmall' ? (
-        <Icon name="expand" size={16} color={colors.textOnAccent} />
+        <Icon name="expand" size={symbolSize} color={colors.textOnAccent} />
       ) : (
         <AppText
           font="bold"
           color={colors.textOnAccent}
           allowFontScaling={false}
-          style={styles.digits}
+          style={[styles.digits, { fontSize: symbolSize }]}
         >
           {error.strokeIndex}
         </AppText>
@@ -28,8 +38,6 @@ export function ErrorNumber({ error }: { error: StrokeError }): ReactElement {
 
 const styles = StyleSheet.create({
   disc: {
-    width: 28,
-    height: 28,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,

@@ -20,8 +20,8 @@ interface VerdictCardProps {
   passFooter?: ReactNode;
 }
 
-/** A shorter space shows one row at a time. */
-const MIN_DETAILS_HEIGHT = 160;
+/** A shorter space shows one row at a time. A list needs room for the top of its second row. */
+const MIN_DETAILS_HEIGHTS = { singleRow: 160, list: 184 };
 
 export function VerdictCard({
   session,
@@ -35,8 +35,9 @@ export function VerdictCard({
       ? { title: verdictStrings.passTitle, message: passMessage }
       : summarizeFailure(verdict, session.kanji.strokeCount);
   const heading = { ...summary, result: verdict.result };
-  const viewProps = { session, heading, adviceList: listAdvice(session), size };
-  return size.height >= MIN_DETAILS_HEIGHT ? (
+  const adviceList = listAdvice(session);
+  const viewProps = { session, heading, adviceList, size };
+  return size.height >= MIN_DETAILS_HEIGHTS[adviceList.length > 1 ? 'list' : 'singleRow'] ? (
     <VerdictDetails {...viewProps} footer={passFooter} />
   ) : (
     <VerdictPager {...viewProps} />

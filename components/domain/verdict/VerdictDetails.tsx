@@ -48,15 +48,16 @@ export function VerdictDetails({
           persistentScrollbar
           alwaysBounceVertical={false}
           contentContainerStyle={[
+            styles.list,
             { gap, paddingBottom: padding },
-            (comparisonPosition === 'below' || heading.result === 'pass') && styles.spreadList,
+            heading.result === 'pass' && styles.spreadList,
           ]}
         >
           {heading.result === 'pass' && <PassedChecks />}
           {adviceList.map((advice, index) => (
             <AdviceRow key={index} advice={advice} />
           ))}
-          {comparisonPosition === 'below' && comparison}
+          {comparisonPosition === 'below' && <View style={styles.lowerRow}>{comparison}</View>}
           {layout.hasFooter && footer}
         </ScrollView>
       </View>
@@ -68,6 +69,8 @@ export function VerdictDetails({
 const styles = StyleSheet.create({
   card: { flex: 1, flexDirection: 'row', paddingVertical: 0 },
   mainColumn: { flex: 1 },
-  spreadList: { flexGrow: 1, justifyContent: 'space-around' },
+  list: { flexGrow: 1 },
+  spreadList: { justifyContent: 'space-around' },
+  lowerRow: { flexGrow: 1, justifyContent: 'center' },
   sideColumn: { justifyContent: 'center' },
 });

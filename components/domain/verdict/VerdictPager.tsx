@@ -15,7 +15,7 @@ const GAP = 6;
 const SUMMARY_PADDING_FRACTION = 0.09;
 /** From this height the summary has a row of its own above the advice. */
 const MIN_TWO_ROW_HEIGHT = 116;
-const SUMMARY_ROW_HEIGHT = 54;
+const SUMMARY_ROW_FRACTION = 0.46;
 
 function SummaryPage({
   session,
@@ -47,9 +47,10 @@ export function VerdictPager({ adviceList, size, ...summary }: VerdictViewProps)
   const hasTwoRows = size.height >= MIN_TWO_ROW_HEIGHT;
   const pageCount = adviceList.length + (hasTwoRows ? 0 : 1);
   const pageIndex = selectedIndex % pageCount;
+  const summaryHeight = Math.round(SUMMARY_ROW_FRACTION * size.height);
   const pageSize = {
     width: size.width - MIN_TARGET_SIZE - GAP,
-    height: size.height - (hasTwoRows ? SUMMARY_ROW_HEIGHT + GAP : 0),
+    height: size.height - (hasTwoRows ? summaryHeight + GAP : 0),
   };
 
   function showNextPage(): void {
@@ -59,7 +60,7 @@ export function VerdictPager({ adviceList, size, ...summary }: VerdictViewProps)
 
   return (
     <View style={styles.column}>
-      {hasTwoRows && <SummaryPage {...summary} size={{ ...size, height: SUMMARY_ROW_HEIGHT }} />}
+      {hasTwoRows && <SummaryPage {...summary} size={{ ...size, height: summaryHeight }} />}
       <View style={styles.row}>
         <View style={styles.page}>
           {pageIndex < adviceList.length ? (

@@ -6,6 +6,7 @@ import { getVerdictLayout } from '../../../lib/layout/verdictLayout';
 import { StrokeArrows } from '../glyph/StrokeArrows';
 import { StrokeNumbers } from '../glyph/StrokeNumbers';
 import { ErrorAnnotations } from '../verdict/ErrorAnnotations';
+import { LeaderLines } from '../verdict/LeaderLines';
 import { VerdictMark } from '../verdict/VerdictMark';
 import { VerdictOverlay } from '../verdict/VerdictOverlay';
 import { PlaybackLayer } from './PlaybackLayer';
@@ -40,7 +41,13 @@ export function WritingSquare({ session, size, ...canvasProps }: WritingSquarePr
         onStrokeStart={session.startStroke}
         onStrokeEnd={session.addStroke}
         onStrokeCancel={session.cancelStroke}
-        foreground={hasOrderMarks && <StrokeArrows {...orderMarks} />}
+        foreground={
+          marking ? (
+            <LeaderLines bubbles={marking.bubbles} size={size} />
+          ) : (
+            hasOrderMarks && <StrokeArrows {...orderMarks} />
+          )
+        }
         animations={
           (marking || playback) && (
             <>
@@ -58,14 +65,7 @@ export function WritingSquare({ session, size, ...canvasProps }: WritingSquarePr
             nextStroke={hasOrderMarks ? kanji.strokes[strokes.length] : undefined}
           />
         )}
-        {marking && (
-          <ErrorAnnotations
-            kanji={kanji}
-            verdict={marking.verdict}
-            bubbles={marking.bubbles}
-            size={size}
-          />
-        )}
+        {verdict && <ErrorAnnotations kanji={kanji} verdict={verdict} />}
       </WritingCanvas>
       {hasOrderMarks && <StrokeNumbers {...orderMarks} size={size} />}
       {marking && (
