@@ -73,7 +73,7 @@ export function ActionCard({
         <CaptionedLabel
           label={label}
           layout="centred"
-          size="caption"
+          size={isStretched ? 'label' : 'caption'}
           color={isFilled ? colors.textOnAccent : palette.accent}
         />
       ) : (

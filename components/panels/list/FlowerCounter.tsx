@@ -4,16 +4,17 @@ import { Bar } from 'react-native-progress';
 
 import { listStrings } from '../../../constants/strings/list';
 import { colors, palettes, radii, spacing } from '../../../constants/theme';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { ALL_KANJI } from '../../../lib/kanji/kanjiData';
 import { FlowerMark } from '../../domain/FlowerMark';
 import { AppText } from '../../ui/AppText';
 import { CaptionedLabel, formatLabel } from '../../ui/CaptionedLabel';
 import { Card } from '../../ui/Card';
 
-/** Lengths are in points. A card narrower than `minMarkWidth` omits the flower mark. */
+/** In points at font scale 1. A card narrower than `minMarkWidth` omits the flower mark. */
 const METRICS = {
   regular: { labelSize: 'label', countSize: 'heading', markSize: 56, minMarkWidth: 270 },
-  compact: { labelSize: 'small', countSize: 'title', markSize: 42, minMarkWidth: 230 },
+  compact: { labelSize: 'small', countSize: 'title', markSize: 38, minMarkWidth: 190 },
 } as const;
 
 interface FlowerCounterProps {
@@ -26,8 +27,9 @@ interface FlowerCounterProps {
 export function FlowerCounter({ flowerCount, isCompact }: FlowerCounterProps): ReactElement {
   const { labelSize, countSize, markSize, minMarkWidth } =
     METRICS[isCompact ? 'compact' : 'regular'];
+  const fontScale = useFontScale();
   const [cardWidth, setCardWidth] = useState<number>();
-  const hasMark = cardWidth === undefined ? !isCompact : cardWidth >= minMarkWidth;
+  const hasMark = cardWidth === undefined ? !isCompact : cardWidth >= minMarkWidth * fontScale;
   const totalCount = ALL_KANJI.length;
 
   return (
@@ -77,7 +79,7 @@ export function FlowerCounter({ flowerCount, isCompact }: FlowerCounterProps): R
 const styles = StyleSheet.create({
   card: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   regular: { gap: spacing.lg, paddingVertical: spacing.md, minHeight: 88 },
-  compact: { gap: spacing.md, paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
+  compact: { gap: spacing.sm, paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
   body: { flex: 1, gap: 6, paddingBottom: spacing.xxs },
   textRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   fraction: { flexDirection: 'row', alignItems: 'baseline' },

@@ -2,12 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { listStrings } from '../../../constants/strings/list';
-import { colors, palettes, radii, spacing } from '../../../constants/theme';
+import { palettes, radii, spacing } from '../../../constants/theme';
 import type { Kanji } from '../../../types/kanji';
 import { AppText } from '../../ui/AppText';
 import { GlyphText } from '../../ui/GlyphText';
 
-const MAX_NAME_FONT_SIZE = 12;
+/** Lengths are in points. */
+const RADICAL_SIZES = { beside: 32, above: 24 };
+const NAME_SIZES = { min: 12, max: 15 };
+/** A narrower header has the radical above its names, not beside them. */
+const MIN_ROW_WIDTH = 104;
+const PADDING = 6;
+const GAP = spacing.xs;
 
 interface RadicalHeaderProps {
   /** The listed kanji of one radical. */
@@ -16,45 +22,61 @@ interface RadicalHeaderProps {
   width: number;
 }
 
-/** "木 (4画)" over the radical's names, as a band that spans the radical's tiles. */
+/** "木 (4画)" and the radical's names, as a band that spans the radical's tiles. */
 export function RadicalHeader({ kanjiList, width }: RadicalHeaderProps): ReactElement {
   const { radical, radicalStrokes } = kanjiList[0];
   const strokesText = listStrings.formatRadicalStrokes(radicalStrokes);
   const names = [...new Set(kanjiList.map((kanji) => kanji.radicalName))].sort().join('・');
-  const nameFontSize = Math.min(MAX_NAME_FONT_SIZE, (width - spacing.xs) / names.length);
+  const widthBesideRadical = width - 2 * PADDING - RADICAL_SIZES.beside - GAP;
+  const isStacked = width < MIN_ROW_WIDTH || widthBesideRadical < NAME_SIZES.min * names.length;
+  const nameWidth = isStacked ? width - GAP : widthBesideRadical;
+  const fontSize = Math.min(NAME_SIZES[isStacked ? 'min' : 'max'], nameWidth / names.length);
+  const glyph = (
+    <GlyphText fontSize={RADICAL_SIZES[isStacked ? 'above' : 'beside']} style={styles.radical}>
+      {radical}
+    </GlyphText>
+  );
 
   return (
     <View
       accessible
       role="heading"
       aria-label={`${radical} ${strokesText} ${names}`}
-      style={[styles.header, { width }]}
+      style={[styles.header, isStacked ? styles.centred : styles.row, { width }]}
     >
-      <View style={styles.title}>
-        <GlyphText fontSize={20} color={palettes.brand.accent}>
-          {radical}
-        </GlyphText>
-        <AppText size="caption" font="bold">
-          {` ${strokesText}`}
+      {!isStacked && glyph}
+      <View style={isStacked && styles.centred}>
+        <View style={styles.title}>
+          {isStacked && glyph}
+          <AppText size="caption" color={palettes.amber.accent}>
+            {strokesText}
+          </AppText>
+        </View>
+        <AppText
+          size="small"
+          font="bold"
+          color={palettes.amber.accent}
+          allowFontScaling={false}
+          style={{ fontSize }}
+        >
+          {names}
         </AppText>
       </View>
-      <GlyphText fontSize={nameFontSize} numberOfLines={1} style={styles.names}>
-        {names}
-      </GlyphText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
-    height: 46,
-    alignItems: 'center',
-    justifyContent: 'center',
+    height: 52,
     marginTop: spacing.xs,
     marginBottom: 6,
     borderRadius: radii.md,
-    backgroundColor: colors.surfaceInset,
+    backgroundColor: palettes.amber.tint,
   },
-  title: { flexDirection: 'row', alignItems: 'center' },
-  names: { lineHeight: 16 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP, paddingLeft: PADDING },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  // A kanji sits below the middle of the handwriting font's line box.
+  radical: { marginTop: -spacing.xs },
 });
