@@ -27,10 +27,10 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       <View style={[styles.iconCircle, { backgroundColor: palette.tint }]}>
-        <Icon name={icon} size={36} color={palette.accent} />
+        <Icon name={icon} size={44} color={palette.accent} />
       </View>
       <CaptionedLabel label={title} layout="centred" size="subtitle" isHeading />
-      <AppText color={colors.textMuted} isCentred>
+      <AppText color={colors.textMuted} isCentred style={styles.message}>
         {message}
       </AppText>
       {children}
@@ -46,5 +46,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.xxl,
   },
+  message: { marginBottom: spacing.sm },
   iconCircle: { padding: spacing.xl, borderRadius: radii.full },
 });

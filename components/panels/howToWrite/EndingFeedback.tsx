@@ -14,13 +14,13 @@ import {
 import type { Ending } from '../../../types/stroke';
 import { FittedText } from '../../ui/FittedText';
 import { Icon, type IconName } from '../../ui/Icon';
-import type { TextVariant } from './trialLayout';
+import type { TrialLayout } from './trialLayout';
 
 interface EndingFeedbackProps {
   expectedEnding: Ending;
   /** Absent before the first stroke. */
   writtenEnding?: Ending;
-  textVariant: TextVariant;
+  layout: TrialLayout;
 }
 
 interface Feedback {
@@ -30,7 +30,7 @@ interface Feedback {
   message: string;
 }
 
-const UNTRIED_PALETTE = { accent: colors.text, tint: colors.background };
+const UNTRIED_PALETTE = { accent: palettes.brand.accent, tint: colors.background };
 
 export function getFeedback(expectedEnding: Ending, writtenEnding?: Ending): Feedback {
   const message = howToWriteStrings.techniques[expectedEnding];
@@ -55,13 +55,13 @@ export function getFeedback(expectedEnding: Ending, writtenEnding?: Ending): Fee
 export function EndingFeedback({
   expectedEnding,
   writtenEnding,
-  textVariant,
+  layout: { textVariant, isIconAbove },
 }: EndingFeedbackProps): ReactElement {
   const { icon, palette, title, message } = getFeedback(expectedEnding, writtenEnding);
-  const iconSize = textSizes[textVariant.title].fontSize + spacing.xs;
+  const iconSize = textSizes[textVariant.title].fontSize * (isIconAbove ? 1.6 : 1.2);
   return (
     <View accessible style={[styles.box, { backgroundColor: palette.tint }]}>
-      <View style={styles.titleRow}>
+      <View style={[styles.title, !isIconAbove && styles.row]}>
         <Icon name={icon} size={iconSize} color={palette.accent} />
         <FittedText size={textVariant.title} font="bold" color={palette.accent} style={styles.text}>
           {title}
@@ -76,11 +76,7 @@ export function EndingFeedback({
 
 const styles = StyleSheet.create({
   box: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.lg },
-  titleRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-  },
+  title: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row' },
   text: { flexShrink: 1 },
 });

@@ -90,7 +90,7 @@ export function EndingTrial({ ending, layout }: EndingTrialProps): ReactElement 
         <EndingFeedback
           expectedEnding={ending}
           writtenEnding={strokes.length > 0 ? classifyEnding(strokes[0]) : undefined}
-          textVariant={textVariant}
+          layout={layout}
         />
       </View>
     </Card>

@@ -4,11 +4,12 @@ import type { Size } from '../../../lib/layout/rect';
 /** Text sizes of a card. `minWidth` fits the longest line of its feedback box, in points. */
 const TEXT_VARIANTS = {
   compact: { heading: 'subtitle', title: 'small', message: 'small', minWidth: 152 },
+  medium: { heading: 'subtitle', title: 'label', message: 'body', minWidth: 160 },
   regular: { heading: 'title', title: 'subtitle', message: 'body', minWidth: 216 },
   large: { heading: 'heading', title: 'title', message: 'subtitle', minWidth: 260 },
 } as const;
 
-export type TextVariant = (typeof TEXT_VARIANTS)[keyof typeof TEXT_VARIANTS];
+type TextVariant = (typeof TEXT_VARIANTS)[keyof typeof TEXT_VARIANTS];
 
 /** Lengths in points. */
 export interface TrialLayout {
@@ -22,13 +23,16 @@ export interface TrialLayout {
   squareSize: number;
   /** Of the heading and the feedback box together. */
   textHeight: number;
+  /** The feedback box is high enough for its icon to have a line of its own. */
+  isIconAbove: boolean;
 }
 
 const CARD_COUNT = 3;
+const ICON_LINE_HEIGHT = 40;
 
 function selectTextVariant({ width, height }: Size): TextVariant {
   const shorterSide = Math.min(width, height);
-  if (shorterSide < 400) return TEXT_VARIANTS.compact;
+  if (shorterSide < 400) return height < 520 ? TEXT_VARIANTS.compact : TEXT_VARIANTS.medium;
   return shorterSide < 540 ? TEXT_VARIANTS.regular : TEXT_VARIANTS.large;
 }
 
@@ -52,5 +56,6 @@ export function getTrialLayout(area: Size, fontScale: number): TrialLayout {
       : Math.min(getContentLength(area.height), area.width - minWidth - 3 * padding),
   );
   const textHeight = hasColumns ? minTextHeight : squareSize;
-  return { hasColumns, textVariant, gap, padding, squareSize, textHeight };
+  const isIconAbove = textHeight >= minTextHeight + ICON_LINE_HEIGHT;
+  return { hasColumns, textVariant, gap, padding, squareSize, textHeight, isIconAbove };
 }

@@ -64,10 +64,7 @@ function KanjiKnowledge({ kanji, layout: frame }: KnowledgeViewProps): ReactElem
         {arrangement === 'wideColumn' ? (
           <View style={[styles.row, { gap }]}>
             {fullPlayer}
-            <View style={[styles.fill, { gap }]}>
-              {facts}
-              {hint}
-            </View>
+            <View style={styles.fill}>{facts}</View>
           </View>
         ) : (
           facts
@@ -78,7 +75,7 @@ function KanjiKnowledge({ kanji, layout: frame }: KnowledgeViewProps): ReactElem
           currentStrokeIndex={player.strokeIndex}
           onSelectStroke={showStroke}
         />
-        {(arrangement === 'column' || arrangement === 'fixedSquare') && hint}
+        {arrangement !== 'fixedPlayer' && hint}
       </ScrollSlot>
     </>
   );

@@ -20,7 +20,7 @@ interface ResultSheetProps {
   onRestart: () => void;
 }
 
-/** The child's answers, marked like a school test. */
+/** The child's answers, marked like a school test. The buttons stay in view while it scrolls. */
 export function ResultSheet({ answers, onRestart }: ResultSheetProps): ReactElement {
   const dismissToPractice = useDismissToPractice();
   const layoutMode = useLayoutMode();
@@ -30,27 +30,31 @@ export function ResultSheet({ answers, onRestart }: ResultSheetProps): ReactElem
   // The second tap of a double tap on See results would land on a button that leaves the sheet.
   const isInteractive = useHasElapsed(answers, durationsMs.slow);
   const buttonSize = isCompact ? 'regular' : 'large';
+  const margins = { paddingHorizontal: layoutMode.screenPadding };
 
   return (
-    <ScrollView
-      style={{ pointerEvents: isInteractive ? 'auto' : 'none' }}
-      contentContainerStyle={[styles.content, { paddingHorizontal: layoutMode.screenPadding }]}
-    >
-      <Card style={[styles.sheet, { padding, gap: 1.5 * gap }]}>
-        <SheetHeader passCount={passCount} questionCount={answers.length} isCompact={isCompact} />
-        <View style={[hasColumns && styles.grid, { gap }]}>
-          {answers.map((answer, index) => (
-            <AnswerCell
-              key={answer.kanji.id}
-              answer={answer}
-              questionNumber={index + 1}
-              layout={layout}
-              onPractise={dismissToPractice}
-            />
-          ))}
-        </View>
-      </Card>
-      <View style={[styles.buttons, { gap }]}>
+    <View style={[styles.screen, { pointerEvents: isInteractive ? 'auto' : 'none' }]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.scrollView}
+        contentContainerStyle={[styles.content, margins]}
+      >
+        <Card style={[styles.sheet, { padding, gap: 1.5 * gap }]}>
+          <SheetHeader passCount={passCount} questionCount={answers.length} isCompact={isCompact} />
+          <View style={[hasColumns && styles.grid, { gap }]}>
+            {answers.map((answer, index) => (
+              <AnswerCell
+                key={answer.kanji.id}
+                answer={answer}
+                questionNumber={index + 1}
+                layout={layout}
+                onPractise={dismissToPractice}
+              />
+            ))}
+          </View>
+        </Card>
+      </ScrollView>
+      <View style={[styles.buttons, margins, { gap }]}>
         <Button
           label={quizStrings.restart}
           icon="refresh"
@@ -67,14 +71,16 @@ export function ResultSheet({ answers, onRestart }: ResultSheetProps): ReactElem
           style={styles.button}
         />
       </View>
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingVertical: spacing.md },
+  screen: { flex: 1, justifyContent: 'center' },
+  scrollView: { flexGrow: 0 },
+  content: { paddingVertical: spacing.md },
   sheet: { borderRadius: radii.sm, ...shadows.raised },
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  buttons: { flexDirection: 'row', justifyContent: 'center' },
+  buttons: { flexDirection: 'row', justifyContent: 'center', paddingVertical: spacing.sm },
   button: { flex: 1, maxWidth: 260 },
 });

@@ -18,7 +18,8 @@ interface ChartRowProps {
 }
 
 const BAR_HEIGHT = 12;
-const VALUE_WIDTH = 48;
+/** Fits four digits and a unit. */
+const VALUE_WIDTH = 54;
 
 /** One labelled bar of a horizontal bar chart. */
 export function ChartRow({

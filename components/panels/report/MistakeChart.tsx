@@ -47,5 +47,5 @@ export function MistakeChart({ progress }: MistakeChartProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.md },
-  rows: { gap: spacing.xs },
+  rows: { gap: spacing.sm },
 });

@@ -35,7 +35,7 @@ interface TotalProps {
 const MIN_LARGE_TOTALS_WIDTH = 900;
 
 function Total({ label, value, suffix, color }: TotalProps): ReactElement {
-  const { width } = useLayoutMode();
+  const isLarge = useLayoutMode().width >= MIN_LARGE_TOTALS_WIDTH;
   return (
     <View
       accessible
@@ -43,13 +43,9 @@ function Total({ label, value, suffix, color }: TotalProps): ReactElement {
       aria-label={`${formatLabel(label)} ${value} ${suffix}`}
       style={styles.total}
     >
-      <CaptionedLabel label={label} size="small" />
+      <CaptionedLabel label={label} size={isLarge ? 'label' : 'small'} />
       <AppText color={colors.textMuted}>
-        <AppText
-          size={width >= MIN_LARGE_TOTALS_WIDTH ? 'display' : 'heading'}
-          font="bold"
-          color={color}
-        >
+        <AppText size={isLarge ? 'display' : 'heading'} font="bold" color={color}>
           {value}
         </AppText>
         {` ${suffix}`}

@@ -11,11 +11,12 @@ export function StorageBanner(): ReactElement {
   const { accent } = palettes.amber;
   return (
     <SafeAreaView edges={['left', 'right', 'bottom']} role="alert" accessible style={styles.banner}>
-      <Icon name="warning" size={20} color={accent} />
+      <Icon name="warning" size={16} color={accent} />
       <CaptionedLabel
         label={shellStrings.storageUnavailable}
         layout="inline"
         size="small"
+        captionSize="caption"
         color={accent}
       />
     </SafeAreaView>
@@ -27,8 +28,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     backgroundColor: palettes.amber.tint,
   },
