@@ -38,7 +38,8 @@ export type ErrorDetail =
   // extra: part of a model stroke that was written as two
   | 'split';
 
-export type AttemptResult = 'pass' | 'fail';
+export const ATTEMPT_RESULTS = ['pass', 'fail'] as const;
+export type AttemptResult = (typeof ATTEMPT_RESULTS)[number];
 
 /** The part of an error that is stored with an attempt. */
 export interface StrokeError {

@@ -45,35 +45,35 @@ function expectContentError(overrides: object, expectedMessage: string) {
 }
 
 describe('entry file', () => {
-  it('accepts a valid entry', () => {
+  test('accepts a valid entry', () => {
     expect(() => validateOverrides({})).not.toThrow();
   });
 
-  it('names a missing file', () => {
+  test('names a missing file', () => {
     expect(() => buildKnowledge({ id: '一', strokeCount: 1 })).toThrow(
       'content/kanji/一.yaml: document: file not found',
     );
   });
 
-  it('names the line of a YAML syntax error', () => {
+  test('names the line of a YAML syntax error', () => {
     expect(() => validateYaml('meaning: あ\nmeaning: い')).toThrow(
       /映\.yaml: YAML syntax: .*line 2/,
     );
   });
 
-  it('rejects an empty file', () => {
+  test('rejects an empty file', () => {
     expect(() => validateYaml('')).toThrow('content/kanji/映.yaml: document: ');
   });
 
-  it.each(Object.keys(VALID_ENTRY))('names the missing field %s', (field) => {
+  test.each(Object.keys(VALID_ENTRY))('names the missing field %s', (field) => {
     expectContentError({ [field]: undefined }, `${field}: `);
   });
 
-  it('names a misspelled field', () => {
+  test('names a misspelled field', () => {
     expectContentError({ promptFrase: ON_WORD }, 'promptFrase: Invalid key');
   });
 
-  it('rejects a reading that mixes scripts', () => {
+  test('rejects a reading that mixes scripts', () => {
     expectContentError(
       { readings: [{ text: 'エい', stage: 'elementary' }] },
       'readings.0.text: expected a reading such as エイ or うつ.る, received "エい"',
@@ -82,7 +82,7 @@ describe('entry file', () => {
 });
 
 describe('usages', () => {
-  it.each([
+  test.each([
     '映画[えいが]',
     '映[えい]画',
     '映[エイ]画[が]',
@@ -96,47 +96,47 @@ describe('usages', () => {
     );
   });
 
-  it('rejects fewer than 2 words', () => {
+  test('rejects fewer than 2 words', () => {
     expectContentError(
       { usages: [ON_WORD] },
       'usages: Invalid length: Expected >=2 but received 1',
     );
   });
 
-  it('rejects more than 4 words', () => {
+  test('rejects more than 4 words', () => {
     expectContentError(
       { usages: Array(5).fill(ON_WORD) },
       'usages: Invalid length: Expected <=4 but received 5',
     );
   });
 
-  it('rejects a word of 6 characters', () => {
+  test('rejects a word of 6 characters', () => {
     expectContentError(
       appendUsage('映[うつ]っています'),
       'usages.2: expected at most 5 characters',
     );
   });
 
-  it('rejects a word without the kanji', () => {
+  test('rejects a word without the kanji', () => {
     expectContentError(appendUsage('写[うつ]る'), 'usages.2: "写る" (うつる) does not contain 映');
   });
 
-  it('rejects furigana that is not a listed reading', () => {
+  test('rejects furigana that is not a listed reading', () => {
     expectContentError(
       appendUsage('上[じょう]映[えん]'),
       'usages.2: "上映" (じょうえん) uses no listed reading of 映',
     );
   });
 
-  it('rejects a duplicate word', () => {
+  test('rejects a duplicate word', () => {
     expectContentError(appendUsage(ON_WORD), 'usages.2: "映画" (えいが) is a duplicate');
   });
 
-  it('rejects a kanji outside grades 1-6', () => {
+  test('rejects a kanji outside grades 1-6', () => {
     expectContentError(appendUsage('映[えい]倫[りん]'), 'usages.2: 倫 is outside grades 1-6');
   });
 
-  it('names an elementary reading that no word uses', () => {
+  test('names an elementary reading that no word uses', () => {
     expectContentError(
       { usages: [ON_WORD, '上[じょう]映[えい]'] },
       'usages: no word uses the elementary reading うつ',
@@ -145,42 +145,42 @@ describe('usages', () => {
 });
 
 describe('Step 3 prompt', () => {
-  it('rejects a junior-high reading', () => {
+  test('rejects a junior-high reading', () => {
     expectContentError(
       { usages: ['映[は]える', ON_WORD, KUN_WORD] },
       'usages.0: prompt "映える" (はえる) uses no elementary reading',
     );
   });
 
-  it('rejects a phrase without the first usage', () => {
+  test('rejects a phrase without the first usage', () => {
     expectContentError(
       { promptPhrase: '鏡[かがみ]に映[うつ]る' },
       'promptPhrase: does not contain the first usage "映画" (えいが)',
     );
   });
 
-  it('rejects a phrase that changes the furigana of the first usage', () => {
+  test('rejects a phrase that changes the furigana of the first usage', () => {
     expectContentError(
       { promptPhrase: '映[えい]画[か]を見[み]る' },
       'promptPhrase: does not contain the first usage "映画" (えいが)',
     );
   });
 
-  it('rejects a phrase that repeats its answer', () => {
+  test('rejects a phrase that repeats its answer', () => {
     expectContentError(
       { promptPhrase: '映[えい]画[が]を映[うつ]す' },
       'promptPhrase: prompt "映画を映す" (えいがをうつす) contains its answer 映 more than once',
     );
   });
 
-  it('rejects a phrase with a kanji outside grades 1-6', () => {
+  test('rejects a phrase with a kanji outside grades 1-6', () => {
     expectContentError(
       { promptPhrase: '映[えい]画[が]を撮[と]る' },
       'promptPhrase: 撮 is outside grades 1-6',
     );
   });
 
-  it('rejects a phrase of 9 characters', () => {
+  test('rejects a phrase of 9 characters', () => {
     expectContentError(
       { promptPhrase: 'みんなで映[えい]画[が]をみる' },
       'promptPhrase: expected at most 8 characters',
@@ -189,14 +189,14 @@ describe('Step 3 prompt', () => {
 });
 
 describe('prose', () => {
-  it('rejects an origin of 24 characters', () => {
+  test('rejects an origin of 24 characters', () => {
     expectContentError(
       { origin: 'あ'.repeat(24) },
       'origin: Invalid length: Expected >=25 but received 24',
     );
   });
 
-  it.each(['meaning', 'origin', 'writingHint'] as const)(
+  test.each(['meaning', 'origin', 'writingHint'] as const)(
     'rejects another grade-6 kanji without its reading in %s',
     (field) => {
       expectContentError(
@@ -206,14 +206,14 @@ describe('prose', () => {
     },
   );
 
-  it('rejects another grade-6 kanji in a component label', () => {
+  test('rejects another grade-6 kanji in a component label', () => {
     expectContentError(
       { components: [createComponent(1, 9, '姿')] },
       'components.0.label: 姿 is outside grades 1-5',
     );
   });
 
-  it.each(['姿（すがた）', '姿勢（しせい）', '亥（ガイ→コク）', '人々'])(
+  test.each(['姿（すがた）', '姿勢（しせい）', '亥（ガイ→コク）', '人々'])(
     'accepts %s',
     (meaning) => {
       expect(() => validateOverrides({ meaning })).not.toThrow();
@@ -222,42 +222,42 @@ describe('prose', () => {
 });
 
 describe('stroke references', () => {
-  it('rejects a range beyond the stroke count', () => {
+  test('rejects a range beyond the stroke count', () => {
     expectContentError(
       { components: [createComponent(1, 4), createComponent(5, 10)] },
       'components.1.strokeRanges: stroke 10 exceeds strokeCount 9',
     );
   });
 
-  it('rejects a descending range', () => {
+  test('rejects a descending range', () => {
     expectContentError(
       { components: [createComponent(9, 1)] },
       'components.0.strokeRanges.0: expected an ascending range',
     );
   });
 
-  it('rejects overlapping components', () => {
+  test('rejects overlapping components', () => {
     expectContentError(
       { components: [createComponent(1, 5), createComponent(5, 9)] },
       'components: stroke 5 is in 2 ranges, expected 1',
     );
   });
 
-  it('rejects a stroke that is in no component', () => {
+  test('rejects a stroke that is in no component', () => {
     expectContentError(
       { components: [createComponent(1, 8)] },
       'components: stroke 9 is in 0 ranges, expected 1',
     );
   });
 
-  it.each(['10画目は点だよ。', '１０画目は点だよ。'])(
+  test.each(['10画目は点だよ。', '１０画目は点だよ。'])(
     'rejects the stroke index beyond the stroke count in %s',
     (writingHint) => {
       expectContentError({ writingHint }, 'writingHint: "10画" exceeds strokeCount 9');
     },
   );
 
-  it('rejects a wrong total stroke count in the hint', () => {
+  test('rejects a wrong total stroke count in the hint', () => {
     expectContentError(
       { writingHint: '全部で8画だよ。' },
       'writingHint: "全部で8画" differs from strokeCount 9',

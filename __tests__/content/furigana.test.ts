@@ -23,7 +23,7 @@ const phraseArbitrary = fc.array(fc.oneof(kanjiToken, kanaToken)).map((tokens) =
 }));
 
 describe('furigana markup', () => {
-  it('parses into one segment per kanji and per run of kana', () => {
+  test('parses into one segment per kanji and per run of kana', () => {
     expect(parseFurigana('テレビに映[うつ]る')).toEqual([
       { text: 'テレビに' },
       { text: '映', reading: 'うつ' },
@@ -31,7 +31,7 @@ describe('furigana markup', () => {
     ]);
   });
 
-  it('preserves the text and the reading of any phrase', () => {
+  test('preserves the text and the reading of any phrase', () => {
     fc.assert(
       fc.property(phraseArbitrary, ({ markup, text, reading }) => {
         const segments = parseFurigana(markup);
@@ -41,7 +41,7 @@ describe('furigana markup', () => {
     );
   });
 
-  it('is valid for any sequence of annotated kanji and kana', () => {
+  test('is valid for any sequence of annotated kanji and kana', () => {
     fc.assert(
       fc.property(phraseArbitrary, ({ markup }) => {
         expect(isFuriganaMarkup(markup)).toBe(true);
@@ -50,7 +50,7 @@ describe('furigana markup', () => {
     );
   });
 
-  it('is invalid with an unannotated kanji at any position', () => {
+  test('is invalid with an unannotated kanji at any position', () => {
     fc.assert(
       fc.property(phraseArbitrary, phraseArbitrary, (prefix, suffix) => {
         expect(isFuriganaMarkup(`${prefix.markup}字${suffix.markup}`)).toBe(false);
@@ -61,7 +61,7 @@ describe('furigana markup', () => {
 });
 
 describe('listFuriganaVariants', () => {
-  it.each([
+  test.each([
     ['えい', 'エイ'],
     ['うつ', 'うつ.る'],
     ['ぼね', 'ほね'],
@@ -72,7 +72,7 @@ describe('listFuriganaVariants', () => {
     expect(listFuriganaVariants(parseReading(reading, 'elementary'))).toContain(furigana);
   });
 
-  it.each([
+  test.each([
     ['うつる', 'うつ.る'],
     ['けき', 'ゲキ'],
     ['っ', 'キ'],

@@ -23,28 +23,35 @@ function findDuplicates(values: string[]) {
 }
 
 describe('school kanji list', () => {
-  it('has the official count for each grade', () => {
+  test('has the official count for each grade', () => {
     const kanjiCounts = [1, 2, 3, 4, 5, 6].map((grade) => getSchoolKanji(grade).length);
     expect(kanjiCounts).toEqual([80, 160, 200, 202, 193, 191]);
   });
 
-  it('lists no kanji twice', () => {
+  test('lists no kanji twice', () => {
     expect(findDuplicates(getSchoolKanji(1, 2, 3, 4, 5, 6))).toEqual([]);
   });
 });
 
 describe('bundled records', () => {
-  it('are the grade-6 kanji in official order', () => {
+  test('are the grade-6 kanji in official order', () => {
     expect(ALL_KANJI.map((kanji) => kanji.id)).toEqual(getSchoolKanji(6));
   });
 
-  it('equal the validated content files', () => {
+  test('hold 2,021 strokes of 32 points each', () => {
+    const pointCounts = ALL_KANJI.flatMap(({ strokes }) =>
+      strokes.map(({ points }) => points.length),
+    );
+    expect(pointCounts).toEqual(Array(2021).fill(32));
+  });
+
+  test('equal the validated content files', () => {
     for (const { id, strokeCount, strokes, ...knowledge } of ALL_KANJI) {
       expect(knowledge).toEqual(buildKnowledge({ id, strokeCount }));
     }
   });
 
-  it('mark okurigana and school stage', () => {
+  test('mark okurigana and school stage', () => {
     expect(getKanji('映').readingDetails).toEqual([
       { type: 'on', stem: 'エイ', okurigana: '', stage: 'elementary' },
       { type: 'kun', stem: 'うつ', okurigana: 'る', stage: 'elementary' },
@@ -53,14 +60,14 @@ describe('bundled records', () => {
     ]);
   });
 
-  it('separate on-readings from kun-readings', () => {
+  test('separate on-readings from kun-readings', () => {
     expect(getKanji('映')).toMatchObject({
       onReadings: ['エイ'],
       kunReadings: ['うつる', 'うつす', 'はえる'],
     });
   });
 
-  it.each([
+  test.each([
     ['映', 'えい'],
     ['株', 'かぶ'],
     ['届', 'とどける'],
@@ -68,7 +75,7 @@ describe('bundled records', () => {
     expect(getKanji(kanjiId).sortReading).toBe(expectedReading);
   });
 
-  it('give each radical form one stroke count', () => {
+  test('give each radical form one stroke count', () => {
     const strokeCountByForm = new Map(
       ALL_KANJI.map(({ radical, radicalStrokes }) => [radical, radicalStrokes]),
     );
@@ -79,45 +86,45 @@ describe('bundled records', () => {
 });
 
 describe('bundled usages', () => {
-  it('number 2 to 4 for each kanji', () => {
+  test('number 2 to 4 for each kanji', () => {
     expectEveryKanji(({ usages }) => usages.length >= 2 && usages.length <= 4);
   });
 
-  it('contain their kanji', () => {
+  test('contain their kanji', () => {
     expect(ALL_USAGES.filter(({ id, word }) => !word.includes(id))).toEqual([]);
   });
 
-  it('have furigana segments that join to the word', () => {
+  test('have furigana segments that join to the word', () => {
     expect(ALL_USAGES.filter(({ word, furigana }) => joinText(furigana) !== word)).toEqual([]);
   });
 
-  it('have furigana segments that join to the reading', () => {
+  test('have furigana segments that join to the reading', () => {
     expect(ALL_USAGES.filter((usage) => joinReading(usage.furigana) !== usage.reading)).toEqual([]);
   });
 
-  it('have hiragana furigana on each kanji', () => {
+  test('have hiragana furigana on each kanji', () => {
     expect(KANJI_SEGMENTS.filter(({ reading }) => !isHiragana(reading))).toEqual([]);
   });
 
-  it('use only kanji of grades 1-6', () => {
+  test('use only kanji of grades 1-6', () => {
     const schoolKanji = new Set(getSchoolKanji(1, 2, 3, 4, 5, 6));
     expect(KANJI_SEGMENTS.filter(({ text }) => !schoolKanji.has(text))).toEqual([]);
   });
 });
 
 describe('bundled Step 3 prompts', () => {
-  it('contain their answer exactly once', () => {
+  test('contain their answer exactly once', () => {
     expectEveryKanji(({ id, usages: [usage] }) => {
       const prompt = usage.promptPhrase ?? usage.furigana;
       return prompt.filter(({ text }) => text === id).length === 1;
     });
   });
 
-  it('have a phrase where the word is one character', () => {
+  test('have a phrase where the word is one character', () => {
     expectEveryKanji(({ usages: [usage] }) => usage.word.length > 1 || 'promptPhrase' in usage);
   });
 
-  it('are distinct with the answer replaced by its furigana', () => {
+  test('are distinct with the answer replaced by its furigana', () => {
     const blankedPrompts = ALL_KANJI.map(({ id, usages: [usage] }) =>
       (usage.promptPhrase ?? usage.furigana)
         .map(({ text, reading }) => (text === id ? reading : text))
@@ -128,23 +135,23 @@ describe('bundled Step 3 prompts', () => {
 });
 
 describe('bundled prose', () => {
-  it('has an origin of at least 25 characters', () => {
+  test('has an origin of at least 25 characters', () => {
     expectEveryKanji(({ origin }) => origin.length >= 25);
   });
 
-  it('has an origin of 1 to 3 sentences', () => {
+  test('has an origin of 1 to 3 sentences', () => {
     expectEveryKanji(({ origin }) => /^([^。]+。){1,3}$/.test(origin));
   });
 
-  it('defines no kanji by itself', () => {
+  test('defines no kanji by itself', () => {
     expectEveryKanji(({ id, meaning }) => !meaning.includes(id));
   });
 
-  it.each(['meaning', 'origin', 'writingHint'] as const)('repeats no %s', (field) => {
+  test.each(['meaning', 'origin', 'writingHint'] as const)('repeats no %s', (field) => {
     expect(findDuplicates(ALL_KANJI.map((kanji) => kanji[field]))).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['蠶', '蚕'],
     ['廳', '庁'],
     ['屆', '届'],

@@ -4,12 +4,12 @@ import { ALL_KANJI, getKanji } from '../../lib/kanji/kanjiData';
 const SWEEP_REFERENCE = /\d+(?=画目[のが]左はらい)|(?<=左はらい[（がは])\d+(?=画目)/g;
 
 describe('writing hints', () => {
-  it('are one sentence each', () => {
+  test('are one sentence each', () => {
     const hints = ALL_KANJI.map((kanji) => kanji.writingHint);
     expect(hints.filter((hint) => !/^[^。]+。$/.test(hint))).toEqual([]);
   });
 
-  it('call a numbered stroke 左はらい only where its displayEnding is sweep', () => {
+  test('call a numbered stroke 左はらい only where its displayEnding is sweep', () => {
     const references = ALL_KANJI.flatMap(({ id, writingHint, strokes }) =>
       (writingHint.match(SWEEP_REFERENCE) ?? []).map((digits) => {
         const { index, displayEnding } = strokes[Number(digits) - 1];
@@ -20,7 +20,7 @@ describe('writing hints', () => {
     expect(references.filter(({ displayEnding }) => displayEnding !== 'sweep')).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['宇', 6],
     ['洗', 9],
     ['庁', 5],

@@ -16,7 +16,7 @@ const PALM = 1;
 type PointerStep = [type: PointerInput['type'], id: number, x: number];
 
 /** Events are 10 ms apart. A sample's y is its pointer's id. */
-function capture(steps: PointerStep[]) {
+function captureSteps(steps: PointerStep[]) {
   let contacts: Contacts = [];
   const results = steps.map(([type, id, x], index) => {
     // The UI runtime can receive frozen objects.
@@ -48,18 +48,18 @@ const PEN_STROKE = [...PEN_START, ...PEN_END];
 const PEN_X_VALUES = [10, 20, 30, 30];
 
 test('records a stroke from touch-down to lift-off', () => {
-  expect(capture(PEN_STROKE).xValues).toEqual([PEN_X_VALUES]);
+  expect(captureSteps(PEN_STROKE).xValues).toEqual([PEN_X_VALUES]);
 });
 
 test('draws ink from touch-down', () => {
-  expect(capture([['down', PEN, 10]]).liveSamples).toHaveLength(1);
+  expect(captureSteps([['down', PEN, 10]]).liveSamples).toHaveLength(1);
 });
 
 test.each([
   { distance: 2.9, strokeCount: 0 },
   { distance: 3, strokeCount: 1 },
 ])('makes $strokeCount strokes of a $distance-unit contact', ({ distance, strokeCount }) => {
-  const { strokes } = capture([
+  const { strokes } = captureSteps([
     ['down', PEN, 10],
     ['up', PEN, 10 + distance],
   ]);
@@ -70,19 +70,30 @@ test.each([
 test('ignores a palm that lands first and trembles', () => {
   const tremor = [91, 89, 91, 89].map((x): PointerStep => ['move', PALM, x]);
 
-  const { xValues } = capture([['down', PALM, 90], ...tremor, ...PEN_START, ...tremor, ...PEN_END]);
+  const { xValues } = captureSteps([
+    ['down', PALM, 90],
+    ...tremor,
+    ...PEN_START,
+    ...tremor,
+    ...PEN_END,
+  ]);
 
   expect(xValues).toEqual([PEN_X_VALUES]);
 });
 
 test('keeps the stroke when a resting palm lifts', () => {
-  const { xValues } = capture([['down', PALM, 90], ...PEN_START, ['up', PALM, 90], ...PEN_END]);
+  const { xValues } = captureSteps([
+    ['down', PALM, 90],
+    ...PEN_START,
+    ['up', PALM, 90],
+    ...PEN_END,
+  ]);
 
   expect(xValues).toEqual([PEN_X_VALUES]);
 });
 
 test('ignores a resting palm that slides between two strokes', () => {
-  const { xValues } = capture([
+  const { xValues } = captureSteps([
     ['down', PALM, 90],
     ...PEN_STROKE,
     ['move', PALM, 70],
@@ -94,25 +105,30 @@ test('ignores a resting palm that slides between two strokes', () => {
 });
 
 test('discards the stroke when a second touch lands', () => {
-  const result = capture([...PEN_START, ['down', PALM, 90], ...PEN_END, ['up', PALM, 60]]);
+  const result = captureSteps([...PEN_START, ['down', PALM, 90], ...PEN_END, ['up', PALM, 60]]);
 
   expect(result).toMatchObject({ strokes: [], cancelCount: 1 });
 });
 
 test('discards the stroke when a resting contact starts to move', () => {
-  const result = capture([['down', PALM, 90], ...PEN_START, ['move', PALM, 80], ...PEN_END]);
+  const result = captureSteps([['down', PALM, 90], ...PEN_START, ['move', PALM, 80], ...PEN_END]);
 
   expect(result).toMatchObject({ strokes: [], cancelCount: 1 });
 });
 
 test('draws no fragment after the second touch lifts', () => {
-  const result = capture([...PEN_START, ['down', PALM, 90], ['up', PALM, 90], ['move', PEN, 50]]);
+  const result = captureSteps([
+    ...PEN_START,
+    ['down', PALM, 90],
+    ['up', PALM, 90],
+    ['move', PEN, 50],
+  ]);
 
   expect(result.liveSamples).toBeUndefined();
 });
 
 test('records the next stroke while the second touch still rests', () => {
-  const { xValues } = capture([...PEN_START, ['down', PALM, 90], ...PEN_END, ...PEN_STROKE]);
+  const { xValues } = captureSteps([...PEN_START, ['down', PALM, 90], ...PEN_END, ...PEN_STROKE]);
 
   expect(xValues).toEqual([PEN_X_VALUES]);
 });
@@ -125,7 +141,7 @@ describe.each([MAX_SAMPLE_COUNT - 1, MAX_SAMPLE_COUNT, 5000])(
       PEN,
       index,
     ]);
-    const [stroke] = capture([['down', PEN, 0], ...moves, ['up', PEN, moveCount]]).strokes;
+    const [stroke] = captureSteps([['down', PEN, 0], ...moves, ['up', PEN, moveCount]]).strokes;
 
     test('is thinned to the sample limit', () => {
       expect(stroke.length).toBeLessThanOrEqual(MAX_SAMPLE_COUNT);
@@ -157,7 +173,7 @@ describe('for any touches of three pointers', () => {
 
   test('a stroke holds the samples of one pointer', () => {
     assertProperty((steps) => {
-      for (const stroke of capture(steps).strokes) {
+      for (const stroke of captureSteps(steps).strokes) {
         expect(new Set(stroke.map(({ y }) => y)).size).toBe(1);
       }
     });
@@ -165,7 +181,7 @@ describe('for any touches of three pointers', () => {
 
   test('no stroke is shorter than the tap limit', () => {
     assertProperty((steps) => {
-      for (const stroke of capture(steps).strokes) {
+      for (const stroke of captureSteps(steps).strokes) {
         expect(getPolylineLength(stroke)).toBeGreaterThanOrEqual(MIN_STROKE_LENGTH);
       }
     });
@@ -173,14 +189,14 @@ describe('for any touches of three pointers', () => {
 
   test('each started stroke is either finished or cancelled', () => {
     assertProperty((steps) => {
-      const { startCount, cancelCount, strokes } = capture(steps);
+      const { startCount, cancelCount, strokes } = captureSteps(steps);
       expect(strokes.length + cancelCount).toBe(startCount);
     });
   });
 
   test('the next stroke is recorded', () => {
     assertProperty((steps) => {
-      expect(capture([...steps, ...PEN_STROKE]).xValues.at(-1)).toEqual(PEN_X_VALUES);
+      expect(captureSteps([...steps, ...PEN_STROKE]).xValues.at(-1)).toEqual(PEN_X_VALUES);
     });
   });
 });

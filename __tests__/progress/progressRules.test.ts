@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { applyAttempt } from '../../lib/progress/applyAttempt';
+import { getDestinationAfterPass } from '../../lib/progress/getDestinationAfterPass';
 import {
   countFlowers,
   findFirstUnpassedStep,
@@ -8,19 +8,7 @@ import {
   isDifficultKanji,
 } from '../../lib/progress/progressRules';
 import { STEPS } from '../../types/practice';
-
-const PASS = { kanjiId: '宇', step: 1, result: 'pass', errors: [], createdAt: 0 };
-
-function createProgress(attempts) {
-  return attempts.reduce(
-    (progress, attempt) => applyAttempt(progress, { ...PASS, ...attempt }),
-    undefined,
-  );
-}
-
-function passSteps(steps) {
-  return createProgress(steps.map((step) => ({ step })));
-}
+import { createProgress, createRecord, createRecordWithPasses } from '../support/createProgress';
 
 test('sets the flower exactly when each step has a pass, whatever the order and the fails', () => {
   const attempt = fc.record({
@@ -30,7 +18,7 @@ test('sets the flower exactly when each step has a pass, whatever the order and 
   fc.assert(
     fc.property(fc.array(attempt, { minLength: 1 }), (attempts) => {
       const passes = attempts.filter(({ result }) => result === 'pass');
-      expect(createProgress(attempts).flower).toBe(
+      expect(createRecord(attempts).flower).toBe(
         new Set(passes.map(({ step }) => step)).size === 3,
       );
     }),
@@ -41,7 +29,7 @@ test('sets the flower exactly when each step has a pass, whatever the order and 
 test('counts an error kind once per check', () => {
   const errors = [1, 2].map((strokeIndex) => ({ strokeIndex, kind: 'order' }));
 
-  expect(createProgress(Array(3).fill({ result: 'fail', errors })).errorCountsByKind).toEqual({
+  expect(createRecord(Array(3).fill({ result: 'fail', errors })).errorCountsByKind).toEqual({
     order: 3,
   });
 });
@@ -52,7 +40,7 @@ test.each([
   [[1, 2], 3],
   [[1, 2, 3], undefined],
 ])('after passing steps %j the first unpassed step is %p', (steps, expectedStep) => {
-  expect(findFirstUnpassedStep(passSteps(steps))).toBe(expectedStep);
+  expect(findFirstUnpassedStep(createRecordWithPasses(steps))).toBe(expectedStep);
 });
 
 test.each([
@@ -61,18 +49,32 @@ test.each([
   [['fail', 'pass', 'fail', 'pass', 'fail'], true],
   [['fail', 'fail', 'fail', 'pass', 'pass', 'pass'], false],
 ])('after the results %j isDifficultKanji is %p', (results, expected) => {
-  expect(isDifficultKanji(createProgress(results.map((result) => ({ result }))))).toBe(expected);
+  expect(isDifficultKanji(createRecord(results.map((result) => ({ result }))))).toBe(expected);
 });
 
 test('counts only kanji with a flower', () => {
-  expect(countFlowers({ 宇: passSteps([1, 2, 3]), 我: passSteps([1, 2]) })).toBe(1);
+  expect(
+    countFlowers({ 宇: createRecordWithPasses([1, 2, 3]), 我: createRecordWithPasses([1, 2]) }),
+  ).toBe(1);
 });
 
 test('finds the kanji with the latest check', () => {
-  const progress = {
-    宇: createProgress([{ kanjiId: '宇', createdAt: 200 }]),
-    我: createProgress([{ kanjiId: '我', createdAt: 100 }]),
-  };
+  const progress = createProgress({ 宇: [{ createdAt: 200 }], 我: [{ createdAt: 100 }] });
 
   expect(findLastPractisedKanjiId(progress)).toBe('宇');
+});
+
+test.each([
+  [1, [], 2],
+  [1, [2], 2],
+  [2, [], 3],
+  [3, [], 1],
+  [3, [1], 2],
+  [3, [1, 2], 'flower'],
+  [1, [2, 3], 'flower'],
+  [2, [1, 3], 'flower'],
+  [1, [1, 2, 3], 2],
+  [3, [1, 2, 3], 'flower'],
+])('a pass of step %i after steps %j leads to %s', (step, passedSteps, expected) => {
+  expect(getDestinationAfterPass(createRecordWithPasses(passedSteps), step)).toBe(expected);
 });

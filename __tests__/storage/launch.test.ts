@@ -14,8 +14,8 @@ jest.useFakeTimers();
 
 describe.each([
   ['throws', 'throw'],
-  ['never answers', 'hang'],
-  ['answers after the timeout', { delayMs: STORAGE_TIMEOUT_MS + 1 }],
+  ['never settles', 'hang'],
+  ['resolves after the timeout', { delayMs: STORAGE_TIMEOUT_MS + 1 }],
 ])('when the launch read %s', (_description, fault) => {
   let storage;
   let store;

@@ -5,7 +5,7 @@ import {
   decodeStroke,
   ENCODED_STROKE_PATTERN,
   encodeStrokes,
-  MAX_SAMPLE_COUNT,
+  MAX_STORED_SAMPLE_COUNT,
 } from '../../lib/storage/strokeCodec';
 
 const ROUNDING_MARGIN = 1e-9;
@@ -78,7 +78,7 @@ test('encodes any number, finite or not, as text that passes the schema', () => 
   );
 });
 
-test('never keeps more than MAX_SAMPLE_COUNT samples', () => {
+test('never keeps more than MAX_STORED_SAMPLE_COUNT samples', () => {
   const sampleCounts = fc.array(fc.integer({ min: 2, max: 300 }), {
     maxLength: MAX_STROKE_COUNT,
     size: 'max',
@@ -86,7 +86,8 @@ test('never keeps more than MAX_SAMPLE_COUNT samples', () => {
   fc.assert(
     fc.property(
       sampleCounts,
-      (counts) => roundTripStrokes(counts.map(createStroke)).flat().length <= MAX_SAMPLE_COUNT,
+      (counts) =>
+        roundTripStrokes(counts.map(createStroke)).flat().length <= MAX_STORED_SAMPLE_COUNT,
     ),
     { seed: 1 },
   );

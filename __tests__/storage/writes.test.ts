@@ -100,7 +100,7 @@ test('stores an attempt once when its failed write had taken effect', async () =
   expect(await (await loadStoredState(storage)).loadAttempts('宇', 1)).toHaveLength(1);
 });
 
-test('reports a failure for a write that never answers', async () => {
+test('reports a failure for a write that never settles', async () => {
   storage.injectFault('setItem', 'hang');
   recordPass(store, '宇');
   await flushStorage();

@@ -53,17 +53,17 @@ export function generateAttempt(planned: PlannedAttempt): Attempt {
   // A fixed start repeats a kanji's mistakes on one stroke, as a child does.
   const startIndex = Math.floor(strokeCount / 2);
   for (let offset = 0; offset < strokeCount; offset += 1) {
-    const attempt = writeAndGrade(planned, ((startIndex + offset) % strokeCount) + 1);
+    const attempt = createGradedAttempt(planned, ((startIndex + offset) % strokeCount) + 1);
     const outcomes = attempt.result === 'pass' ? ['pass'] : attempt.errors.map(({ kind }) => kind);
     if (outcomes.every((outcome) => outcome === planned.outcome)) return attempt;
   }
-  return writeAndGrade(
+  return createGradedAttempt(
     { ...planned, outcome: planned.outcome === 'pass' ? 'pass' : 'missing' },
     strokeCount,
   );
 }
 
-function writeAndGrade(planned: PlannedAttempt, strokeIndex: number): Attempt {
+function createGradedAttempt(planned: PlannedAttempt, strokeIndex: number): Attempt {
   const { kanjiId, step, createdAt, outcome, seed } = planned;
   const kanji = getKanji(kanjiId);
   const tracing = traceKanji(kanji, { seed: seed + strokeIndex, drift: DRIFT });

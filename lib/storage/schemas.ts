@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { ERROR_KINDS } from '../../types/grading';
+import { ATTEMPT_RESULTS, ERROR_KINDS } from '../../types/grading';
 import type { Progress } from '../../types/progress';
 import { SORT_MODES, STRICTNESS_LEVELS, WRITING_HANDS, type Settings } from '../../types/settings';
 import { findKanji } from '../kanji/kanjiData';
@@ -44,7 +44,7 @@ export const storedAttemptSchema = v.object({
   id: v.string(),
   createdAt: v.number(),
   strictness: v.picklist(STRICTNESS_LEVELS),
-  result: v.picklist(['pass', 'fail']),
+  result: v.picklist(ATTEMPT_RESULTS),
   errors: v.array(v.object({ strokeIndex: v.number(), kind: v.picklist(ERROR_KINDS) })),
   strokes: v.array(v.pipe(v.string(), v.regex(ENCODED_STROKE_PATTERN))),
 });

@@ -6,7 +6,7 @@ import type { InkStroke } from '../../types/ink';
 export const ENCODED_STROKE_PATTERN = /^[A-Za-z0-9+/]*(,[A-Za-z0-9+/]*){2,3}$/;
 
 /** Samples kept per attempt. At about 5 bytes a sample, full history stays under 48 MB. */
-export const MAX_SAMPLE_COUNT = 512;
+export const MAX_STORED_SAMPLE_COUNT = 512;
 
 /** Touch-down, the last movement and lift-off, which together keep the duration and the dwell. */
 const MIN_STROKE_SAMPLE_COUNT = 3;
@@ -71,9 +71,10 @@ function decodeChannel(channel: string, scale: number): number[] {
 /** Gives each stroke the minimum, and a share of the rest in proportion to its sample count. */
 function limitSampleCount(strokes: InkStroke[]): InkStroke[] {
   const totalCount = strokes.reduce((count, stroke) => count + stroke.length, 0);
-  if (totalCount <= MAX_SAMPLE_COUNT) return strokes;
+  if (totalCount <= MAX_STORED_SAMPLE_COUNT) return strokes;
 
-  const keptRatio = (MAX_SAMPLE_COUNT - strokes.length * MIN_STROKE_SAMPLE_COUNT) / totalCount;
+  const keptRatio =
+    (MAX_STORED_SAMPLE_COUNT - strokes.length * MIN_STROKE_SAMPLE_COUNT) / totalCount;
   return strokes.map((stroke) =>
     downsampleStroke(stroke, MIN_STROKE_SAMPLE_COUNT + Math.floor(stroke.length * keptRatio)),
   );
