@@ -1,8 +1,10 @@
 import { appendDwell, replaceStroke } from '../../dev/handwriting/injectMistakes';
 import { traceStroke } from '../../dev/handwriting/traceKanji';
-import { interpolatePoint } from '../../lib/geometry/polyline';
+import { getPolylineLength, interpolatePoint, slicePolyline } from '../../lib/geometry/polyline';
 import { classifyEnding } from '../../lib/grading/classifyEnding';
+import { measureEnding } from '../../lib/grading/measureEnding';
 import { getModelBody } from '../../lib/grading/overlayStroke';
+import { prepareStroke } from '../../lib/grading/prepareInk';
 import { getKanji } from '../../lib/kanji/kanjiData';
 import { gradeChangedTracing, listMismatches, listStrokeCases } from './gradingHelpers';
 
@@ -48,18 +50,37 @@ describe.each([
 });
 
 describe('hooks', () => {
+  const hookedStrokes = listStrokeCases(({ hook }) => hook);
+
   it.each([0.7, 1.5])('passes every hook at %f times its length', (factor) => {
     const createInk = (strokeCase) => {
       const body = getModelBody(strokeCase.stroke);
       const tip = interpolatePoint(body.at(-1), strokeCase.stroke.points.at(-1), factor);
       return retraceStroke(strokeCase, [...body, tip], 'hook');
     };
-    expect(
-      listMismatches(
-        listStrokeCases(({ hook }) => hook),
-        { createInk },
-      ),
-    ).toEqual([]);
+    expect(listMismatches(hookedStrokes, { createInk })).toEqual([]);
+  });
+
+  it('passes every hook at 0.7 times its length from a finger that moves at 12 units/s', () => {
+    const createInk = ({ ink, index, stroke }) => {
+      const length = getPolylineLength(stroke.points) - 0.3 * stroke.hook.length;
+      const points = slicePolyline(stroke.points, 0, length);
+      return replaceStroke(ink, index, () => traceStroke({ ...stroke, points }, { speed: 12 }));
+    };
+    expect(listMismatches(hookedStrokes, { createInk })).toEqual([]);
+  });
+
+  it.each([
+    ['己', 3],
+    ['危', 6],
+    ['乱', 7],
+  ])('passes the upright hook of %s stroke %i when it leans outward', (kanjiId, index) => {
+    const stroke = getKanji(kanjiId).strokes[index - 1];
+    const tip = { x: stroke.points.at(-1).x + 2, y: stroke.points.at(-1).y };
+    const { errors } = gradeChangedTracing(kanjiId, (ink) =>
+      retraceStroke({ ink, index }, [...getModelBody(stroke), tip], 'hook'),
+    );
+    expect(errors).toEqual([]);
   });
 
   it('fails a hook to the wrong side', () => {
@@ -88,6 +109,11 @@ describe('hooks', () => {
   it('passes a hook that closes a box', () => {
     expect(gradeChangedTracing('困', addHook('困', 2)).errors).toEqual([]);
   });
+});
+
+it('measures a stop on a short stroke whose final movement is within the sensor noise', () => {
+  const stroke = createLine([0, 0], [66, 9], [119, 18.6], [140, 20]);
+  expect(measureEnding(prepareStroke(stroke)).isStop).toBe(true);
 });
 
 describe('classifyEnding', () => {

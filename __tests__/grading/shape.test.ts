@@ -1,4 +1,5 @@
 import {
+  moveStroke,
   replaceStroke,
   straightenStroke,
   zigzagStroke,
@@ -51,10 +52,37 @@ it.each([
     (points) => [points[0], ...movePoints([points[16]], 0, -15), points.at(-1)],
   ],
   ['crossingExpected', '宙', 6, (points) => points.filter(({ y }) => y > 56)],
-  ['contactExpected', '庁', 5, (points) => movePoints(points, 0, 28)],
 ])('returns the detail %s for a change to %s stroke %i', (detail, kanjiId, index, changePoints) => {
   expect(gradeChangedStroke(kanjiId, index, changePoints)).toMatchObject([
     { strokeIndex: index, kind: 'shape', detail },
+  ]);
+});
+
+it.each([
+  ['裏', 11],
+  ['忘', 5],
+  ['存', 5],
+])('returns cornerExpected for the chord of the hooked %s stroke %i', (kanjiId, index) => {
+  const { errors } = gradeChangedTracing(kanjiId, (ink) => straightenStroke(ink, index));
+  expect(errors).toMatchObject([{ strokeIndex: index, detail: 'cornerExpected' }]);
+});
+
+it.each([
+  ['胃', 1, { x: 0, y: 22 }],
+  ['宇', 1, { x: -22, y: 0 }],
+  ['恩', 7, { x: 22, y: 0 }],
+  ['我', 1, { x: 22, y: 0 }],
+  ['灰', 4, { x: -22, y: 0 }],
+])('fails Step 3 when %s stroke %i alone is displaced by %j', (kanjiId, index, offset) => {
+  const { errors } = gradeChangedTracing(kanjiId, (ink) => moveStroke(ink, index, offset));
+  expect(errors).toMatchObject([{ strokeIndex: index, kind: 'shape', detail: 'displaced' }]);
+});
+
+it('returns contactExpected for a stroke that starts far short of another', () => {
+  const detachVertical = (ink) =>
+    moveStroke(moveStroke(ink, 4, { x: 0, y: -13 }), 5, { x: 0, y: 13 });
+  expect(gradeChangedTracing('庁', detachVertical).errors).toMatchObject([
+    { strokeIndex: 5, kind: 'shape', detail: 'contactExpected' },
   ]);
 });
 

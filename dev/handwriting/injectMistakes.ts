@@ -152,6 +152,12 @@ export function splitStroke(strokes: InkStroke[], strokeIndex: number): InkStrok
   });
 }
 
+export function moveStroke(strokes: InkStroke[], strokeIndex: number, offset: Point): InkStroke[] {
+  return replaceStroke(strokes, strokeIndex, (stroke) =>
+    stroke.map(({ t, x, y }) => ({ t, x: x + offset.x, y: y + offset.y })),
+  );
+}
+
 /** Scales, slants or moves the whole character. The timing does not change. */
 export function transformInk(
   strokes: InkStroke[],

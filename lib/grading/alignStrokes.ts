@@ -3,7 +3,7 @@ import { getMedian } from '../geometry/getMedian';
 import { getDistance } from '../geometry/polyline';
 import { getScale, IDENTITY_TRANSFORM } from '../geometry/transform';
 import { compareSignatures, type StrokePair } from './assignStrokes';
-import { fitTransform, measureMoments } from './fitTransform';
+import { fitTransform, measureMoments, type Moments } from './fitTransform';
 import { matchAnywhere, matchInPosition, type Match } from './matchStrokes';
 import { createSignatures, transformSignature, type Signatures } from './signature';
 import { ALIGNMENT_THRESHOLDS } from './thresholds';
@@ -14,6 +14,12 @@ export interface Alignment extends Match {
   typicalDeviation: number;
   /** Fits the neighbourhood of one model stroke to the ink. */
   fitLocally: (modelIndex: number) => AffineTransform;
+}
+
+interface GlobalFit {
+  modelToInk: AffineTransform;
+  /** RMS distance of each pair under `modelToInk`, in ink units. */
+  distances: number[];
 }
 
 /** A stroke far above the writer's typical residual must not pull the model toward itself. */
@@ -42,6 +48,29 @@ function getDistances({ ink, model }: Signatures, { pairs, modelToInk }: Match):
   );
 }
 
+/**
+ * Fits the whole model. Least squares would spread the error of one displaced stroke over the
+ * others, so the worst stroke is left out when the fit without it shows it to be the only outlier.
+ */
+function fitGlobally(signatures: Signatures, match: Match, moments: Moments[]): GlobalFit {
+  const { pairs, modelToInk: prior } = match;
+  const fitWithWeights = (weights: number[]): GlobalFit => {
+    const modelToInk = fitTransform(moments, weights, prior);
+    return { modelToInk, distances: getDistances(signatures, { pairs, modelToInk }) };
+  };
+  const weights = getInlierWeights(getSizeResiduals(signatures, pairs));
+  const fit = fitWithWeights(weights);
+  // Of two strokes, neither can be singled out.
+  if (pairs.length <= 2) return fit;
+
+  const worstIndex = fit.distances.indexOf(Math.max(...fit.distances));
+  const refit = fitWithWeights(weights.map((weight, index) => (index === worstIndex ? 0 : weight)));
+  const maxOtherDistance = Math.max(...refit.distances.filter((_, index) => index !== worstIndex));
+  return refit.distances[worstIndex] > ALIGNMENT_THRESHOLDS.soleOutlierFactor * maxOtherDistance
+    ? refit
+    : fit;
+}
+
 /** Assigns strokes that were traced over the model. The model stays where it is drawn. */
 export function alignTracing(inkPaths: Point[][], modelPaths: Point[][]): Alignment {
   return {
@@ -57,12 +86,11 @@ export function alignTracing(inkPaths: Point[][], modelPaths: Point[][]): Alignm
 export function alignFreehand(inkPaths: Point[][], modelPaths: Point[][]): Alignment {
   const { neighbourRadius, globalWeight } = ALIGNMENT_THRESHOLDS;
   const signatures = createSignatures(inkPaths, modelPaths);
-  const { pairs, modelToInk: prior } = matchAnywhere(signatures);
+  const match = matchAnywhere(signatures);
+  const { pairs } = match;
   const moments = pairs.map((pair) => measureMoments(signatures, pair));
-  const sizeWeights = getInlierWeights(getSizeResiduals(signatures, pairs));
-  const modelToInk = fitTransform(moments, sizeWeights, prior);
+  const { modelToInk, distances } = fitGlobally(signatures, match, moments);
 
-  const distances = getDistances(signatures, { pairs, modelToInk });
   const inlierWeights = getInlierWeights(distances);
   const centroids = pairs.map(({ modelIndex }) => signatures.model[modelIndex].centroid);
   const fitLocally = (modelIndex: number): AffineTransform => {

@@ -3,7 +3,7 @@ import { findIntersections } from '../geometry/intersection';
 import { getPolylineLength } from '../geometry/polyline';
 import { extendPolyline } from '../geometry/polylineEnds';
 import { getDistanceToPolyline } from '../geometry/pointDistance';
-import type { Finding, NeighbourPaths } from './checkContext';
+import type { Finding, Neighbours } from './checkContext';
 import { measureProtrusion } from './measureProtrusion';
 import type { Overlay } from './overlayStroke';
 import { SHAPE_THRESHOLDS } from './thresholds';
@@ -25,9 +25,9 @@ function stopsShort({ written, scale }: Overlay, otherPath: Point[]): boolean {
 }
 
 /** Finds a stroke that stops at or before one that it must clearly cross. */
-export function checkCrossings(overlay: Overlay, neighbours: NeighbourPaths): Finding | undefined {
+export function checkCrossings(overlay: Overlay, neighbours: Neighbours): Finding | undefined {
   const isCrossingAbsent = overlay.model.crossings.some((strokeIndex) => {
-    const otherPath = neighbours.get(strokeIndex);
+    const otherPath = neighbours.get(strokeIndex)?.path;
     return otherPath !== undefined && stopsShort(overlay, otherPath);
   });
   return isCrossingAbsent ? { kind: 'shape', detail: 'crossingExpected' } : undefined;
@@ -36,10 +36,10 @@ export function checkCrossings(overlay: Overlay, neighbours: NeighbourPaths): Fi
 /** Finds a stroke that starts far short of the one that it starts from. Ends may stay open. */
 export function checkStartGap(
   { path, model, scale }: Overlay,
-  neighbours: NeighbourPaths,
+  neighbours: Neighbours,
 ): Finding | undefined {
   const startPaths = model.junctions.flatMap(({ end, strokeIndex }) => {
-    const otherPath = neighbours.get(strokeIndex);
+    const otherPath = neighbours.get(strokeIndex)?.path;
     return end === 'start' && otherPath ? [otherPath] : [];
   });
   const isDetachedFrom = (otherPath: Point[]): boolean =>

@@ -1,5 +1,5 @@
-import type { Point } from '../../types/geometry';
 import type { GradingError } from '../../types/grading';
+import type { Overlay } from './overlayStroke';
 import type { Tolerances } from './thresholds';
 
 /** What the check of one stroke knows about the whole attempt. */
@@ -10,8 +10,8 @@ export interface CheckContext {
   typicalDeviation: number;
 }
 
-/** The paths of the well-formed written strokes, by the 1-based index of their model strokes. */
-export type NeighbourPaths = Map<number, Point[]>;
+/** The well-formed written strokes, by the 1-based index of their model strokes. */
+export type Neighbours = Map<number, Overlay>;
 
 /** An error before it is attributed to a stroke. */
 export type Finding = Pick<GradingError, 'kind' | 'detail'>;

@@ -1,5 +1,5 @@
 import { getDistance, getPolylineLength } from '../geometry/polyline';
-import type { Finding, NeighbourPaths } from './checkContext';
+import type { Finding, Neighbours } from './checkContext';
 import { hasCorner, measureChord } from './measureBends';
 import { measureEnding } from './measureEnding';
 import type { Overlay } from './overlayStroke';
@@ -7,10 +7,10 @@ import type { WrittenStroke } from './prepareInk';
 import { ENDING_THRESHOLDS, HOOK_THRESHOLDS, SHAPE_THRESHOLDS } from './thresholds';
 
 /** In brush-style writing, the right side of a box hooks onto the end of the bar that closes it. */
-function closesBox({ written, model, scale }: Overlay, neighbours: NeighbourPaths): boolean {
+function closesBox({ written, model, scale }: Overlay, neighbours: Neighbours): boolean {
   const tip = written.path[written.path.length - 1];
   const meetsLaterStroke = [...neighbours].some(
-    ([strokeIndex, path]) =>
+    ([strokeIndex, { path }]) =>
       strokeIndex > model.index &&
       getDistance(tip, path[path.length - 1]) <= HOOK_THRESHOLDS.maxClosingGap * scale,
   );
@@ -26,7 +26,7 @@ function passesAsStop(written: WrittenStroke): boolean {
   );
 }
 
-export function checkEnding(overlay: Overlay, neighbours: NeighbourPaths): Finding | undefined {
+export function checkEnding(overlay: Overlay, neighbours: Neighbours): Finding | undefined {
   const { written, model, hookLength } = overlay;
   const hasHook = hookLength > 0;
   if (hasHook && !model.hook) {

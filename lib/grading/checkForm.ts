@@ -1,16 +1,16 @@
-import { getAngle } from '../geometry/vector';
+import type { Hook } from '../../types/stroke';
+import { getCrossProduct } from '../geometry/vector';
 import type { CheckContext, Finding } from './checkContext';
 import {
   getSlantAngle,
   getTotalTurning,
   hasCorner,
+  isBar,
   measureChord,
   type Chord,
 } from './measureBends';
 import type { Overlay } from './overlayStroke';
 import { SHAPE_THRESHOLDS } from './thresholds';
-
-const RIGHTWARD = { x: 1, y: 0 };
 
 function isZigzag({ body, modelBody }: Overlay): boolean {
   const excessTurning = getTotalTurning(body) - SHAPE_THRESHOLDS.maxExcessTurning;
@@ -28,18 +28,26 @@ function lacksCornerOf(chord: Chord, other: Chord, minDepthRatio: number): boole
  * A long hook, or one that hangs from a bar, is also a corner. A stroke that heads straight for
  * its tip has cut that corner; one that ends at the corner has only left the hook off.
  */
-function headsForHookTip({ model, hookLength }: Overlay, chord: Chord, modelChord: Chord): boolean {
-  const { minCornerHookLength, minTipSlantRatio, minTipSlantAngle } = SHAPE_THRESHOLDS;
-  if (!model.hook || hookLength > 0) return false;
-  if (model.hook.length < minCornerHookLength && model.hook.outward.y > 0) return false;
-  const tipSlant = getSlantAngle(modelChord, measureChord(model.points));
-  const slant = model.hook.side * getAngle(modelChord.direction, chord.direction);
-  return slant > Math.max(minTipSlantRatio * tipSlant, minTipSlantAngle);
+function headsForHookTip(hook: Hook, chord: Chord, modelChord: Chord): boolean {
+  const { minCornerHookLength, minCornerCutOffset } = SHAPE_THRESHOLDS;
+  if (hook.length < minCornerHookLength && hook.outward.y > 0) return false;
+  const lateralOffset = chord.length * getCrossProduct(modelChord.direction, chord.direction);
+  return hook.side * lateralOffset > minCornerCutOffset;
 }
 
-function isDot({ length, direction }: Chord): boolean {
-  const { maxDotLength, maxBarAngle } = SHAPE_THRESHOLDS;
-  return length < maxDotLength && Math.abs(getAngle(RIGHTWARD, direction)) > maxBarAngle;
+function isCornerCut(overlay: Overlay, chord: Chord, modelChord: Chord): boolean {
+  const { minModelCornerRatio, minUnhookedCornerRatio } = SHAPE_THRESHOLDS;
+  const { hook, isCornerOptional } = overlay.model;
+  if (isCornerOptional) return false;
+  if (!hook || overlay.hookLength > 0) return lacksCornerOf(chord, modelChord, minModelCornerRatio);
+  return (
+    lacksCornerOf(chord, modelChord, minUnhookedCornerRatio) ||
+    headsForHookTip(hook, chord, modelChord)
+  );
+}
+
+function isDot(chord: Chord): boolean {
+  return chord.length < SHAPE_THRESHOLDS.maxDotLength && !isBar(chord);
 }
 
 /** Finds the wrong shapes that stay within the distance tolerances. */
@@ -49,14 +57,10 @@ export function checkForm(
 ): Finding | undefined {
   if (isZigzag(overlay)) return { kind: 'shape', detail: 'zigzag' };
 
-  const { minModelCornerRatio, minWrittenCornerRatio } = SHAPE_THRESHOLDS;
+  const { minWrittenCornerRatio } = SHAPE_THRESHOLDS;
   const chord = measureChord(overlay.trimmedBody);
   const modelChord = measureChord(overlay.modelBody);
-  const isCornerCut =
-    !overlay.model.isCornerOptional && lacksCornerOf(chord, modelChord, minModelCornerRatio);
-  if (isCornerCut || headsForHookTip(overlay, chord, modelChord)) {
-    return { kind: 'shape', detail: 'cornerExpected' };
-  }
+  if (isCornerCut(overlay, chord, modelChord)) return { kind: 'shape', detail: 'cornerExpected' };
   if (!overlay.model.hook && lacksCornerOf(modelChord, chord, minWrittenCornerRatio)) {
     return { kind: 'shape', detail: 'cornerUnexpected' };
   }

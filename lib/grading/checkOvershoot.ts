@@ -1,10 +1,12 @@
 import type { BoundingBox, Point } from '../../types/geometry';
 import type { Junction } from '../../types/stroke';
+import { findIntersections } from '../geometry/intersection';
 import { extendPolyline, orderFromEnd } from '../geometry/polylineEnds';
-import type { CheckContext, Finding, NeighbourPaths } from './checkContext';
+import type { CheckContext, Finding, Neighbours } from './checkContext';
+import { exceedsLongerBar } from './compareBars';
 import { measureProtrusion } from './measureProtrusion';
 import type { Overlay } from './overlayStroke';
-import { OVERSHOOT_THRESHOLDS } from './thresholds';
+import { CONTACT_THRESHOLDS, OVERSHOOT_THRESHOLDS } from './thresholds';
 
 function getDistanceOutside({ x, y }: Point, { x0, y0, x1, y1 }: BoundingBox): number {
   return Math.max(x0 - x, x - x1, y0 - y, y - y1);
@@ -47,8 +49,9 @@ function getJunctionExcess(
   { end, protrusion, isCorner }: Junction,
   otherPath: Point[],
 ): number {
-  const { inkAllowance, cornerAllowance, maxCornerGap } = OVERSHOOT_THRESHOLDS;
-  const limit = isCorner ? extendPolyline(otherPath, maxCornerGap * scale) : otherPath;
+  const { inkAllowance, cornerAllowance, maxJunctionGap } = OVERSHOOT_THRESHOLDS;
+  // Where the written junction is open, only an overlong end can pass it.
+  const limit = extendPolyline(otherPath, Math.min(overrun[end], maxJunctionGap) * scale);
   const allowance = Math.max(
     protrusion + inkAllowance / scale,
     isCorner ? cornerAllowance - overrun[end] : 0,
@@ -56,15 +59,42 @@ function getJunctionExcess(
   return measureProtrusion(orderFromEnd(path, end), limit) / scale - allowance;
 }
 
-/** Finds an end that passes the child's own version of the stroke at which the model stops. */
-export function checkJunctions(
+/** Tests for an end that passes the child's own version of the stroke at which the model stops. */
+function passesJunction(overlay: Overlay, neighbours: Neighbours, tolerance: number): boolean {
+  return overlay.model.junctions.some((junction) => {
+    const other = neighbours.get(junction.strokeIndex);
+    return other && getJunctionExcess(overlay, junction, other.path) > tolerance;
+  });
+}
+
+/** Tests for an overlong end that passes through a stroke that the model does not meet. */
+function addsCrossing(
+  { path, model, scale, overrun }: Overlay,
+  neighbours: Neighbours,
+  tolerance: number,
+): boolean {
+  if (overrun.end <= tolerance) return false;
+  const fromEnd = orderFromEnd(path, 'end');
+  return [...neighbours.values()].some(
+    (other) =>
+      other.model !== model &&
+      measureProtrusion(fromEnd, other.path) > CONTACT_THRESHOLDS.minClearArm * scale &&
+      other.model.junctions.every(({ strokeIndex }) => strokeIndex !== model.index) &&
+      findIntersections(model.points, other.model.points).length === 0,
+  );
+}
+
+/** Finds a stroke that passes a limit that the child's other strokes set. */
+export function checkNeighbourLimits(
   overlay: Overlay,
-  neighbours: NeighbourPaths,
+  neighbours: Neighbours,
   { tolerances }: CheckContext,
 ): Finding | undefined {
-  const isPastJunction = overlay.model.junctions.some((junction) => {
-    const otherPath = neighbours.get(junction.strokeIndex);
-    return otherPath && getJunctionExcess(overlay, junction, otherPath) > tolerances.overshoot;
-  });
-  return isPastJunction ? { kind: 'overshoot', detail: 'pastJunction' } : undefined;
+  if (
+    passesJunction(overlay, neighbours, tolerances.overshoot) ||
+    addsCrossing(overlay, neighbours, tolerances.overshoot)
+  ) {
+    return { kind: 'overshoot', detail: 'pastJunction' };
+  }
+  return exceedsLongerBar(overlay, neighbours) ? { kind: 'overshoot' } : undefined;
 }

@@ -1,12 +1,12 @@
 import type { GradingError, GradingInput } from '../../types/grading';
 import type { Alignment } from './alignStrokes';
 import type { StrokePair } from './assignStrokes';
-import type { CheckContext, Finding, NeighbourPaths } from './checkContext';
+import type { CheckContext, Finding, Neighbours } from './checkContext';
 import { checkCrossings, checkStartGap } from './checkContacts';
 import { checkDistance } from './checkDistance';
 import { checkEnding } from './checkEnding';
 import { checkForm } from './checkForm';
-import { checkBoundary, checkJunctions } from './checkOvershoot';
+import { checkBoundary, checkNeighbourLimits } from './checkOvershoot';
 import { overlayStroke } from './overlayStroke';
 import type { WrittenStroke } from './prepareInk';
 import { TOLERANCES } from './thresholds';
@@ -42,17 +42,17 @@ export function checkStrokes(
     );
   });
   // A wrong stroke is no limit for others: one mistake must not mark the strokes that it meets.
-  const neighbours: NeighbourPaths = new Map(
+  const neighbours: Neighbours = new Map(
     overlays
       .filter((_, index) => !ownFindings[index])
-      .map(({ model, path }) => [model.index, path]),
+      .map((overlay) => [overlay.model.index, overlay]),
   );
   return overlays.flatMap((overlay, index) => {
     const finding =
       ownFindings[index] ??
       checkCrossings(overlay, neighbours) ??
       checkStartGap(overlay, neighbours) ??
-      (settings.overshootCheck ? checkJunctions(overlay, neighbours, context) : undefined) ??
+      (settings.overshootCheck ? checkNeighbourLimits(overlay, neighbours, context) : undefined) ??
       (settings.endingCheck ? checkEnding(overlay, neighbours) : undefined);
     return finding ? createStrokeError(pairs[index], finding) : [];
   });

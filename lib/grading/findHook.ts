@@ -1,8 +1,8 @@
 import type { Point } from '../../types/geometry';
 import type { InkStroke } from '../../types/ink';
 import type { Hook, ModelStroke } from '../../types/stroke';
-import { findEarlierIndex, getDistance } from '../geometry/polyline';
-import { getOutwardDirection } from '../geometry/polylineEnds';
+import { findEarlierIndex, getDistance, getPointAtLength } from '../geometry/polyline';
+import { getOutwardDirection, orderFromEnd } from '../geometry/polylineEnds';
 import { getAngle, getDirection, getDotProduct } from '../geometry/vector';
 import { endsWithDwell } from './measureEnding';
 import { HOOK_THRESHOLDS } from './thresholds';
@@ -42,24 +42,30 @@ function findTail(
   return { cornerIndex, length: getDistance(corner, end), direction: getDirection(corner, end) };
 }
 
+function getMinHookLength(points: InkStroke, hook: Hook): number {
+  const { minFlickedLength, minStoppedLength, maxRequiredFraction } = HOOK_THRESHOLDS;
+  return endsWithDwell(points)
+    ? Math.min(minStoppedLength, maxRequiredFraction * hook.length)
+    : minFlickedLength;
+}
+
 /** The corner is the outermost point along the model corner's bisector, however round it is. */
-function findExpectedHook(points: InkStroke, { outward, side }: Hook): WrittenHook | undefined {
-  const { minFlickedLength, minStoppedLength, minAngle, maxAngle } = HOOK_THRESHOLDS;
-  const tail = findTail(points, 1, (point) => getDotProduct(point, outward));
-  if (tail.length < (endsWithDwell(points) ? minStoppedLength : minFlickedLength)) return undefined;
+function findExpectedHook(
+  points: InkStroke,
+  modelPoints: Point[],
+  hook: Hook,
+): WrittenHook | undefined {
+  const { minAngle, maxAngle, maxModelDeviation } = HOOK_THRESHOLDS;
+  const tail = findTail(points, 1, (point) => getDotProduct(point, hook.outward));
+  if (tail.length < getMinHookLength(points, hook)) return undefined;
+  const modelFromTip = orderFromEnd(modelPoints, 'end');
+  const modelDirection = getDirection(getPointAtLength(modelFromTip, hook.length), modelFromTip[0]);
+  if (Math.abs(getAngle(modelDirection, tail.direction)) < maxModelDeviation) return tail;
+
   const approach = getApproachDirection(points, tail.cornerIndex);
-  // A rounded hook is still turning after its corner, so its second half also counts.
-  const lastIndex = points.length - 1;
-  const tip = getDirection(
-    points[findEarlierIndex(points, lastIndex, tail.length / 2)],
-    points[lastIndex],
-  );
   // After a short last leg the approach spans the corner before it, and the turn can pass 180°.
-  const isHookTurn = (direction: Point): boolean => {
-    const turnAngle = (side * getAngle(approach, direction) + 360) % 360;
-    return turnAngle > minAngle && turnAngle < maxAngle;
-  };
-  return isHookTurn(tail.direction) || isHookTurn(tip) ? tail : undefined;
+  const turnAngle = (hook.side * getAngle(approach, tail.direction) + 360) % 360;
+  return turnAngle > minAngle && turnAngle < maxAngle ? tail : undefined;
 }
 
 /** Finds a hook to either side without a model. It must be too long to be a slip. */
@@ -83,7 +89,7 @@ export function findClearHook(points: readonly Point[]): WrittenHook | undefined
 
 /** Finds the hook that `model` asks for, or else a final turn that `model` does not have. */
 export function findHook(points: InkStroke, model: ModelStroke): WrittenHook | undefined {
-  if (model.hook) return findExpectedHook(points, model.hook);
+  if (model.hook) return findExpectedHook(points, model.points, model.hook);
   const hook = findClearHook(points);
   if (!hook) return undefined;
   const deviation = getAngle(getOutwardDirection(model.points, 'end'), hook.direction);

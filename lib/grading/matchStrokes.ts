@@ -30,7 +30,7 @@ function listInitialTransforms({ ink, model }: Signatures): AffineTransform[] {
   const whole = matchSpread(model, ink);
   if (ink.length === model.length) return [whole];
   const beginning = matchSpread(model.slice(0, ink.length), ink.slice(0, model.length));
-  return [beginning, whole, IDENTITY_TRANSFORM];
+  return ink.length < model.length ? [beginning, whole, IDENTITY_TRANSFORM] : [beginning, whole];
 }
 
 function getTotalCost({ pairs }: Match): number {

@@ -12,6 +12,8 @@ export interface Chord {
   depth: number;
 }
 
+const RIGHTWARD = { x: 1, y: 0 };
+
 export function measureChord(points: readonly Point[]): Chord {
   const end = points[points.length - 1];
   const direction = getDirection(points[0], end);
@@ -25,6 +27,10 @@ export function measureChord(points: readonly Point[]): Chord {
 
 export function getSlantAngle(first: Chord, second: Chord): number {
   return Math.abs(getAngle(first.direction, second.direction));
+}
+
+export function isBar({ direction }: Chord): boolean {
+  return Math.abs(getAngle(RIGHTWARD, direction)) <= SHAPE_THRESHOLDS.maxBarAngle;
 }
 
 export function hasCorner({ length, depth }: Chord, minDepthRatio: number): boolean {

@@ -101,7 +101,10 @@ export function measureEnding({ samples, path }: WrittenStroke): EndingMeasureme
   const length = getPolylineLength(path);
   const durationMs = moving[moving.length - 1].t - moving[0].t;
   const finalDisplacement = getFinalDisplacement(moving, finalFraction * durationMs);
-  const hasSlowed = finalDisplacement < maxStopSpeedRatio * finalFraction * length;
+  // On a short stroke the displacement that a stop allows is smaller than the sensor noise.
+  const hasSlowed =
+    finalDisplacement <
+    Math.max(maxStopSpeedRatio * finalFraction * length, INK_THRESHOLDS.noiseRadius);
   // On a long stroke, a pause lowers the speed over the final length too little to show.
   const hasPaused = endsWithPause(samples, durationMs / length);
   return {

@@ -66,6 +66,8 @@ export const ALIGNMENT_THRESHOLDS = {
   /** A residual is an outlier beyond both this minimum and this multiple of the median. */
   minOutlierResidual: 2,
   outlierFactor: 3.4,
+  /** A stroke is the only outlier when it is this many times as far off as any other. */
+  soleOutlierFactor: 4,
   /** Standard deviation of the Gaussian that weights the strokes in a local fit. */
   neighbourRadius: 15,
   /** Weight of the whole character in a local fit, where the stroke itself has 1. */
@@ -101,13 +103,14 @@ export const SHAPE_THRESHOLDS = {
   /** The same as a fraction of the chord. A written stroke may bow more than the model does. */
   minModelCornerRatio: 0.2,
   minWrittenCornerRatio: 0.3,
+  /** Replaces `minModelCornerRatio` where the hook is absent, and only the bow shows the form. */
+  minUnhookedCornerRatio: 0.12,
   /** A stroke lacks another's corner when it has less than this fraction of its depth. */
   minCornerRetention: 0.3,
   /** A hook of this length is also a corner of the character's form. */
   minCornerHookLength: 15,
-  /** Slant that cuts a hook's corner: as a fraction of the tip's slant, and as an angle. */
-  minTipSlantRatio: 0.6,
-  minTipSlantAngle: 5,
+  /** A stroke without its hook cuts that corner when it ends this far toward the hook's side. */
+  minCornerCutOffset: 4.5,
   /** Minimum length on each side of a stroke that must be crossed. */
   minCrossingArm: 1,
   /** Length by which two strokes are continued to find where they would cross. */
@@ -123,15 +126,17 @@ export const OVERSHOOT_THRESHOLDS = {
   neatDeviation: 1.5,
   marginPerDeviation: 6,
   minMemoryMargin: 3,
-  maxMemoryMargin: 16,
+  maxMemoryMargin: 12,
   /** Length by which a hook may exceed the model's. */
-  hookMargin: 12,
+  hookMargin: 16,
   /** Protrusion that the width of the other stroke's ink covers. */
   inkAllowance: 1.5,
   /** A stroke may stick out of a corner, as the verticals of a box do, unless it is too long. */
   cornerAllowance: 7,
-  /** A written corner may be open by this much. */
-  maxCornerGap: 6,
+  /** A written junction may be open by this much. */
+  maxJunctionGap: 6,
+  /** A bar is clearly longer than another from this ratio of their lengths. */
+  minBarLengthRatio: 1.15,
   /** Part of a stroke, from one end, in which a crossing belongs to that end. */
   endFraction: 0.7,
   /** A protrusion counts up to this multiple of its clearance from the other stroke. */
@@ -170,9 +175,13 @@ export const HOOK_THRESHOLDS = {
   minAngle: 60,
   /** A greater turn is a turn to the other side. */
   maxAngle: 235,
+  /** A hook this close to the model's direction counts too. The model of ㇟ turns only 70°. */
+  maxModelDeviation: 25,
   /** Minimum length of a hook where the model has one. At a stop it must exceed tremor and slip. */
   minFlickedLength: 1.2,
   minStoppedLength: 3,
+  /** Caps `minStoppedLength` at this fraction of the model's hook, which may itself be tiny. */
+  maxRequiredFraction: 0.4,
   /** Length range of a hook where the model has none. A shorter one is a slip. */
   minUnexpectedLength: 4.5,
   maxUnexpectedLength: 16,
