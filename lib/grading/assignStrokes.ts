@@ -18,6 +18,11 @@ export interface StrokePair extends Comparison {
   modelIndex: number;
 }
 
+/** The square is capped, so that a stray stroke cannot displace well-matched ones. */
+function getCost(dissimilarity: number): number {
+  return Math.min(dissimilarity, ALIGNMENT_THRESHOLDS.maxDissimilarity) ** 2 + dissimilarity;
+}
+
 /** Uses |a − b|² = |a|² + |b|² − 2a·b, so that both directions cost one dot product each. */
 export function compareSignatures(ink: Signature, model: Signature): Comparison {
   const pointCount = ink.points.length;
@@ -41,9 +46,15 @@ export function compareSignatures(ink: Signature, model: Signature): Comparison 
   const distance = Math.sqrt(centredSquare + offset * offset);
   const centredDistance = Math.sqrt(centredSquare);
   const dissimilarity = distance + ALIGNMENT_THRESHOLDS.formWeight * centredDistance;
-  // The square is capped, so that a stray stroke cannot displace well-matched ones.
-  const cost = Math.min(dissimilarity, ALIGNMENT_THRESHOLDS.maxDissimilarity) ** 2 + dissimilarity;
-  return { distance, cost, isReversed };
+  return { distance, cost: getCost(dissimilarity), isReversed };
+}
+
+/** Skips the comparison of form where the offset alone reaches the cap. */
+function estimateCost(ink: Signature, model: Signature): number {
+  const offset = getDistance(ink.centroid, model.centroid);
+  return offset > ALIGNMENT_THRESHOLDS.maxDissimilarity
+    ? getCost(offset)
+    : compareSignatures(ink, model).cost;
 }
 
 /** Returns the pairs of minimum total cost, in written order. */
@@ -53,7 +64,7 @@ export function assignStrokes(ink: Signature[], model: Signature[]): StrokePair[
   const maxShift = Math.max(model.length - ink.length, 0);
   const costs = ink.map((inkStroke, inkIndex) =>
     model.map((modelStroke, modelIndex) => {
-      const { cost } = compareSignatures(inkStroke, modelStroke);
+      const cost = estimateCost(inkStroke, modelStroke);
       const shift = modelIndex - inkIndex;
       return shift >= minShift && shift <= maxShift
         ? cost * ALIGNMENT_THRESHOLDS.inOrderDiscount
