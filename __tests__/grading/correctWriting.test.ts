@@ -19,7 +19,7 @@ describe.each([30, 60, 120])('a tracing sampled at %i Hz', (sampleRateHz) => {
     STRICTNESS_LEVELS.map((strictness) => ({ step, strictness })),
   );
 
-  it.each(settings)('passes Step $step on $strictness', (options) => {
+  test.each(settings)('passes Step $step on $strictness', (options) => {
     const createInk = (kanji) =>
       traceKanji(kanji, { sampleRateHz, seed: settings.indexOf(options) });
     expect(listErrorsOfAllKanji(createInk, options)).toEqual([]);
@@ -27,7 +27,7 @@ describe.each([30, 60, 120])('a tracing sampled at %i Hz', (sampleRateHz) => {
 });
 
 describe('in Step 3', () => {
-  it.each([
+  test.each([
     [0.6, 0, 0],
     [0.6, 43, 43],
     [0.8, 21, 0],
@@ -37,7 +37,7 @@ describe('in Step 3', () => {
     ).toEqual([]);
   });
 
-  it.each([-5, 5])('passes the model rotated by %i degrees', (degrees) => {
+  test.each([-5, 5])('passes the model rotated by %i degrees', (degrees) => {
     const [cosine, sine] = [Math.cos, Math.sin].map((compute) =>
       compute((degrees * Math.PI) / 180),
     );
@@ -45,12 +45,12 @@ describe('in Step 3', () => {
     expect(listErrorsOfAllKanji(traceTransformed(rotation), { step: 3 })).toEqual([]);
   });
 
-  it.each([-5, 5])('passes the model sheared by %i degrees', (degrees) => {
+  test.each([-5, 5])('passes the model sheared by %i degrees', (degrees) => {
     const shear = { c: Math.tan((degrees * Math.PI) / 180) };
     expect(listErrorsOfAllKanji(traceTransformed(shear), { step: 3 })).toEqual([]);
   });
 
-  it('passes a radical that is written smaller and higher than the rest', () => {
+  test('passes a radical that is written smaller and higher than the rest', () => {
     const shrinkRadical = (ink) => [
       ...transformInk(ink.slice(0, 7), { a: 0.8, d: 0.75 }),
       ...ink.slice(7),
@@ -58,7 +58,7 @@ describe('in Step 3', () => {
     expect(gradeChangedTracing('誌', shrinkRadical).errors).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['mirrored', { a: -1, e: 109 }],
     ['quarter-turned', { a: 0, b: 1, c: -1, d: 0, e: 109 }],
   ])('fails a %s character', (_, transform) => {
@@ -66,7 +66,7 @@ describe('in Step 3', () => {
     expect(listPassingKanji(traceTransformed(transform), options)).toEqual([]);
   });
 
-  it('returns a modelToInk that positions the model on the ink', () => {
+  test('returns a modelToInk that positions the model on the ink', () => {
     const { modelToInk } = gradeChangedTracing('若', (ink) =>
       transformInk(ink, { a: 0.6, d: 0.6, e: 30, f: 10 }),
     );
@@ -83,15 +83,15 @@ describe('in Step 2', () => {
     { e: 6, f: 6 },
   ];
 
-  it.each(displacements)('passes a tracing displaced by ($e, $f) on easy', (transform) => {
+  test.each(displacements)('passes a tracing displaced by ($e, $f) on easy', (transform) => {
     expect(listErrorsOfAllKanji(traceTransformed(transform), { strictness: 'easy' })).toEqual([]);
   });
 
-  it.each(displacements)('fails a tracing displaced by ($e, $f) on hard', (transform) => {
+  test.each(displacements)('fails a tracing displaced by ($e, $f) on hard', (transform) => {
     expect(listPassingKanji(traceTransformed(transform), { strictness: 'hard' })).toEqual([]);
   });
 
-  it('returns the identity as modelToInk', () => {
+  test('returns the identity as modelToInk', () => {
     const { modelToInk } = gradeChangedTracing('若', (ink) => transformInk(ink, { e: 5 }), 2);
     expect(modelToInk).toEqual(IDENTITY_TRANSFORM);
   });
@@ -100,7 +100,7 @@ describe('in Step 2', () => {
 describe('the size check', () => {
   const kanji = getKanji('若');
 
-  it.each(STEPS)(
+  test.each(STEPS)(
     'returns only tooSmall for a character under 40%% of the grid in Step %i',
     (step) => {
       const ink = transformInk(traceKanji(kanji), { a: 0.42, d: 0.42, e: 30, f: 30 });
@@ -108,7 +108,7 @@ describe('the size check', () => {
     },
   );
 
-  it('returns tooSmall for an unfinished character at too small a scale', () => {
+  test('returns tooSmall for an unfinished character at too small a scale', () => {
     const ink = transformInk(traceKanji(kanji).slice(0, 5), { a: 0.3, d: 0.3 });
     expect(listErrors(kanji, ink, { step: 3 })).toEqual(['0 tooSmall']);
   });

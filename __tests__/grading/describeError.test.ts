@@ -11,23 +11,23 @@ function describeMistake(kanjiId, changeInk) {
   return gradeChangedTracing(kanjiId, changeInk).errors.map(describeError);
 }
 
-it('tells when each misordered stroke is written', () => {
+test('tells when each misordered stroke is written', () => {
   expect(describeMistake('若', (ink) => swapStrokes(ink, 4))).toEqual([
     'この線は 5画目に書くよ',
     'この線は 4画目に書くよ',
   ]);
 });
 
-it('names the missing stroke', () => {
+test('names the missing stroke', () => {
   expect(describeMistake('若', (ink) => omitStroke(ink, 3))).toEqual(['3画目も わすれずに書こう']);
 });
 
-it('names the two strokes to write separately', () => {
+test('names the two strokes to write separately', () => {
   expect(describeMistake('降', (ink) => joinStrokes(ink, 1))).toEqual([
     '1画目と2画目は 分けて書こう',
   ]);
 });
 
-it('names the expected ending', () => {
+test('names the expected ending', () => {
   expect(describeMistake('若', (ink) => appendDwell(ink, 4))).toEqual(['さいごは はらおう']);
 });

@@ -39,12 +39,12 @@ describe.each([
 ])('every %s that %s', (ending, _, createInk) => {
   const cases = listStrokeCases((stroke) => stroke.ending === ending);
 
-  it.each([2, 3])('gives exactly one ending error in Step %i', (step) => {
+  test.each([2, 3])('gives exactly one ending error in Step %i', (step) => {
     const getExpected = ({ index }) => [`${index} ending`];
     expect(listMismatches(cases, { createInk, getExpected, step })).toEqual([]);
   });
 
-  it.each([2, 3])('passes Step %i with the ending check off', (step) => {
+  test.each([2, 3])('passes Step %i with the ending check off', (step) => {
     expect(listMismatches(cases, { createInk, step, endingCheck: false })).toEqual([]);
   });
 });
@@ -52,7 +52,7 @@ describe.each([
 describe('hooks', () => {
   const hookedStrokes = listStrokeCases(({ hook }) => hook);
 
-  it.each([0.7, 1.5])('passes every hook at %f times its length', (factor) => {
+  test.each([0.7, 1.5])('passes every hook at %f times its length', (factor) => {
     const createInk = (strokeCase) => {
       const body = getModelBody(strokeCase.stroke);
       const tip = interpolatePoint(body.at(-1), strokeCase.stroke.points.at(-1), factor);
@@ -61,7 +61,7 @@ describe('hooks', () => {
     expect(listMismatches(hookedStrokes, { createInk })).toEqual([]);
   });
 
-  it('passes every hook at 0.7 times its length from a finger that moves at 12 units/s', () => {
+  test('passes every hook at 0.7 times its length from a finger that moves at 12 units/s', () => {
     const createInk = ({ ink, index, stroke }) => {
       const length = getPolylineLength(stroke.points) - 0.3 * stroke.hook.length;
       const points = slicePolyline(stroke.points, 0, length);
@@ -70,7 +70,7 @@ describe('hooks', () => {
     expect(listMismatches(hookedStrokes, { createInk })).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['己', 3],
     ['危', 6],
     ['乱', 7],
@@ -83,7 +83,7 @@ describe('hooks', () => {
     expect(errors).toEqual([]);
   });
 
-  it('fails a hook to the wrong side', () => {
+  test('fails a hook to the wrong side', () => {
     const body = getModelBody(getKanji('寸').strokes[1]);
     const tip = { x: body.at(-1).x + 7, y: body.at(-1).y - 4 };
     const { errors } = gradeChangedTracing('寸', (ink) =>
@@ -92,7 +92,7 @@ describe('hooks', () => {
     expect(errors).toMatchObject([{ strokeIndex: 2, kind: 'ending', detail: 'hookExpected' }]);
   });
 
-  it.each([
+  test.each([
     ['干', 3],
     ['机', 2],
     ['系', 5],
@@ -106,18 +106,18 @@ describe('hooks', () => {
     },
   );
 
-  it('passes a hook that closes a box', () => {
+  test('passes a hook that closes a box', () => {
     expect(gradeChangedTracing('困', addHook('困', 2)).errors).toEqual([]);
   });
 });
 
-it('measures a stop on a short stroke whose final movement is within the sensor noise', () => {
+test('measures a stop on a short stroke whose final movement is within the sensor noise', () => {
   const stroke = createLine([0, 0], [66, 9], [119, 18.6], [140, 20]);
   expect(measureEnding(prepareStroke(stroke)).isStop).toBe(true);
 });
 
 describe('classifyEnding', () => {
-  it('returns stop for exactly the traced strokes that stop', () => {
+  test('returns stop for exactly the traced strokes that stop', () => {
     const mismatches = listStrokeCases().filter(
       ({ ink, index, stroke }) =>
         (classifyEnding(ink[index - 1]) === 'stop') !== (stroke.displayEnding === 'stop'),
@@ -125,11 +125,11 @@ describe('classifyEnding', () => {
     expect(mismatches.map(({ kanji, index }) => kanji.id + index)).toEqual([]);
   });
 
-  it('returns hook for a flicked turn', () => {
+  test('returns hook for a flicked turn', () => {
     expect(classifyEnding(traceStroke(getKanji('寸').strokes[1]))).toBe('hook');
   });
 
-  it.each([
+  test.each([
     ['sweep', 'constant speed', createLine([0, 0], [300, 60])],
     ['sweep', 'slow, constant speed', createLine([0, 0], [6000, 60])],
     ['sweep', 'a final speed of 63% of the mean', createLine([0, 0], [762, 51], [1000, 60])],

@@ -3,11 +3,11 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { DEFAULT_SETTINGS } from '../../constants/defaultSettings';
 import { reverseStroke } from '../../dev/handwriting/injectMistakes';
 import { traceKanji } from '../../dev/handwriting/traceKanji';
 import { loadModel } from '../../scripts/grading/loadModel';
 import { PROJECT_ROOT } from '../../scripts/projectPaths';
-import { DEFAULT_SETTINGS } from './gradingHelpers';
 
 function createLine(kanjiId, overrides = {}) {
   const strokes = traceKanji(loadModel(kanjiId));
@@ -58,11 +58,11 @@ describe('a valid file', () => {
     ],
   };
 
-  it('prints one verdict per line, also for a kanji outside grade 6', () => {
+  test('prints one verdict per line, also for a kanji outside grade 6', () => {
     expect(runGradeCommand(lines.join('\n'))).toEqual(expectedOutput);
   });
 
-  it('prints the same with a byte order mark, CRLF and blank lines', () => {
+  test('prints the same with a byte order mark, CRLF and blank lines', () => {
     expect(runGradeCommand(`\uFEFF${lines.join('\r\n\r\n')}\r\n`)).toEqual(expectedOutput);
   });
 });
@@ -88,15 +88,15 @@ describe('a file with malformed lines', () => {
     );
   });
 
-  it.each(malformedLines)('reports "%s"', (expectedMessage) => {
+  test.each(malformedLines)('reports "%s"', (expectedMessage) => {
     expect(output.stderr).toContain(expectedMessage);
   });
 
-  it('exits with status 1', () => {
+  test('exits with status 1', () => {
     expect(output.status).toBe(1);
   });
 
-  it('still grades the valid lines', () => {
+  test('still grades the valid lines', () => {
     expect(output.verdicts).toEqual([{ id: '宇', result: 'pass', errors: [] }]);
   });
 });

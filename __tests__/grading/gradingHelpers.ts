@@ -1,8 +1,7 @@
+import { DEFAULT_SETTINGS } from '../../constants/defaultSettings';
 import { traceKanji } from '../../dev/handwriting/traceKanji';
 import { gradeAttempt } from '../../lib/grading/gradeAttempt';
 import { ALL_KANJI, getKanji } from '../../lib/kanji/kanjiData';
-
-export const DEFAULT_SETTINGS = { strictness: 'normal', endingCheck: true, overshootCheck: true };
 
 /** Returns the errors as strings such as "3 order". The default is Step 2 with default settings. */
 export function listErrors(kanji, strokes, { step = 2, ...settings } = {}) {

@@ -1,3 +1,4 @@
+import { DEFAULT_SETTINGS } from '../../constants/defaultSettings';
 import {
   addExtraDot,
   joinStrokes,
@@ -9,19 +10,13 @@ import {
 import { traceKanji } from '../../dev/handwriting/traceKanji';
 import { gradeLatestStroke } from '../../lib/grading/gradeLatestStroke';
 import { getKanji } from '../../lib/kanji/kanjiData';
-import {
-  DEFAULT_SETTINGS,
-  gradeChangedTracing,
-  listErrors,
-  listMismatches,
-  listStrokeCases,
-} from './gradingHelpers';
+import { gradeChangedTracing, listErrors, listMismatches, listStrokeCases } from './gradingHelpers';
 
 const allStrokes = listStrokeCases();
 const allButLastStrokes = allStrokes.filter(({ kanji, index }) => index < kanji.strokeCount);
 
 describe('order', () => {
-  it.each([
+  test.each([
     { step: 2, strictness: 'easy' },
     { step: 3, strictness: 'normal' },
   ])('marks exactly the two strokes of every swap in Step $step on $strictness', (options) => {
@@ -33,12 +28,12 @@ describe('order', () => {
     expect(mismatches).toEqual([]);
   });
 
-  it('marks only the moved stroke when the first stroke is written last', () => {
+  test('marks only the moved stroke when the first stroke is written last', () => {
     const { errors } = gradeChangedTracing('若', ([first, ...rest]) => [...rest, first]);
     expect(errors).toEqual([{ strokeIndex: 8, modelStrokeIndex: 1, kind: 'order' }]);
   });
 
-  it('does not mark the stroke between two exchanged strokes', () => {
+  test('does not mark the stroke between two exchanged strokes', () => {
     const { errors } = gradeChangedTracing('若', ([first, second, third, ...rest]) => [
       third,
       second,
@@ -50,7 +45,7 @@ describe('order', () => {
 });
 
 describe.each([2, 3])('in Step %i', (step) => {
-  it('returns exactly one direction error for every reversed stroke', () => {
+  test('returns exactly one direction error for every reversed stroke', () => {
     const mismatches = listMismatches(allStrokes, {
       createInk: ({ ink, index }) => reverseStroke(ink, index),
       getExpected: ({ index }) => [`${index} direction`],
@@ -59,7 +54,7 @@ describe.each([2, 3])('in Step %i', (step) => {
     expect(mismatches).toEqual([]);
   });
 
-  it('returns exactly one missing error for every omitted stroke', () => {
+  test('returns exactly one missing error for every omitted stroke', () => {
     const mismatches = listMismatches(allStrokes, {
       createInk: ({ ink, index }) => omitStroke(ink, index),
       getExpected: ({ index }) => [`${index} missing`],
@@ -68,7 +63,7 @@ describe.each([2, 3])('in Step %i', (step) => {
     expect(mismatches).toEqual([]);
   });
 
-  it('returns only missing errors for every correct prefix', () => {
+  test('returns only missing errors for every correct prefix', () => {
     const mismatches = listMismatches(allButLastStrokes, {
       createInk: ({ ink, index }) => ink.slice(0, index),
       getExpected: ({ kanji, index }) =>
@@ -80,7 +75,7 @@ describe.each([2, 3])('in Step %i', (step) => {
 });
 
 describe('stroke count', () => {
-  it('returns exactly one extra error for a dot added to every kanji', () => {
+  test('returns exactly one extra error for a dot added to every kanji', () => {
     const lastStrokes = allStrokes.filter(({ kanji, index }) => index === kanji.strokeCount);
     const mismatches = listMismatches(lastStrokes, {
       createInk: ({ ink }) => addExtraDot(ink),
@@ -90,7 +85,7 @@ describe('stroke count', () => {
     expect(mismatches).toEqual([]);
   });
 
-  it('does not pair a stray dot with a distant omitted stroke', () => {
+  test('does not pair a stray dot with a distant omitted stroke', () => {
     const kanji = getKanji('若');
     expect(listErrors(kanji, omitStroke(addExtraDot(traceKanji(kanji)), 5))).toEqual([
       '8 extra',
@@ -98,7 +93,7 @@ describe('stroke count', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['降', 1],
     ['孝', 5],
     ['退', 8],
@@ -110,12 +105,12 @@ describe('stroke count', () => {
     ]);
   });
 
-  it('names the model stroke that was written in two parts', () => {
+  test('names the model stroke that was written in two parts', () => {
     const { errors } = gradeChangedTracing('困', (ink) => splitStroke(ink, 2));
     expect(errors).toMatchObject([{ kind: 'extra', detail: 'split', modelStrokeIndex: 2 }]);
   });
 
-  it('ignores taps and empty strokes', () => {
+  test('ignores taps and empty strokes', () => {
     const tap = [
       { t: 0, x: 5, y: 5 },
       { t: 50, x: 7.9, y: 5 },
@@ -123,7 +118,7 @@ describe('stroke count', () => {
     expect(gradeChangedTracing('若', (ink) => [tap, [], ...ink]).result).toBe('pass');
   });
 
-  it('returns every stroke as missing when there is no ink', () => {
+  test('returns every stroke as missing when there is no ink', () => {
     expect(listErrors(getKanji('干'), [], { step: 3 })).toEqual([
       '1 missing',
       '2 missing',
@@ -136,21 +131,21 @@ describe('gradeLatestStroke', () => {
   const gradeInStep1 = (kanji, strokes) =>
     gradeLatestStroke({ kanji, strokes, step: 1, settings: DEFAULT_SETTINGS });
 
-  it('returns no error after every correct stroke', () => {
+  test('returns no error after every correct stroke', () => {
     const errors = allStrokes.map(({ kanji, ink, index }) =>
       gradeInStep1(kanji, ink.slice(0, index)),
     );
     expect(new Set(errors)).toEqual(new Set([undefined]));
   });
 
-  it('returns an order error whenever the next stroke is skipped', () => {
+  test('returns an order error whenever the next stroke is skipped', () => {
     const kinds = allButLastStrokes.map(
       ({ kanji, ink, index }) => gradeInStep1(kanji, omitStroke(ink, index).slice(0, index))?.kind,
     );
     expect(new Set(kinds)).toEqual(new Set(['order']));
   });
 
-  it('does not repeat the error of an earlier stroke', () => {
+  test('does not repeat the error of an earlier stroke', () => {
     const kanji = getKanji('若');
     expect(gradeInStep1(kanji, reverseStroke(traceKanji(kanji), 1).slice(0, 2))).toBeUndefined();
   });

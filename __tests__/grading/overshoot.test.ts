@@ -12,12 +12,12 @@ const straightStrokes = listStrokeCases(
 describe.each([2, 3])('in Step %i, every straight stroke extended by 20 units', (step) => {
   const createInk = ({ ink, index }) => extendStroke(ink, index, 20);
 
-  it('gives exactly one overshoot error', () => {
+  test('gives exactly one overshoot error', () => {
     const getExpected = ({ index }) => [`${index} overshoot`];
     expect(listMismatches(straightStrokes, { createInk, getExpected, step })).toEqual([]);
   });
 
-  it('passes with the overshoot check off', () => {
+  test('passes with the overshoot check off', () => {
     expect(listMismatches(straightStrokes, { createInk, step, overshootCheck: false })).toEqual([]);
   });
 });
@@ -26,36 +26,36 @@ describe('an extension of 10 units in Step 3', () => {
   // In 胃, stroke 3 is the vertical inside 田, and stroke 5 the bar at which it stops.
   const extendVertical = (ink) => extendStroke(ink, 3, 10);
 
-  it('fails through the stroke at which the model stops', () => {
+  test('fails through the stroke at which the model stops', () => {
     expect(gradeChangedTracing('胃', extendVertical).errors).toMatchObject([
       { strokeIndex: 3, kind: 'overshoot', detail: 'pastJunction' },
     ]);
   });
 
-  it('passes when that stroke is written further away too', () => {
+  test('passes when that stroke is written further away too', () => {
     const lowerBar = (ink) => moveStroke(ink, 5, { x: 0, y: 6 });
     expect(gradeChangedTracing('胃', (ink) => lowerBar(extendVertical(ink))).errors).toEqual([]);
   });
 
-  it('fails through a stroke that the model does not meet', () => {
+  test('fails through a stroke that the model does not meet', () => {
     // The bar of 扌 is written further right, so that its extension runs through 比.
     const moveBar = (ink) => moveStroke(ink, 1, { x: 8, y: 0 });
     const { errors } = gradeChangedTracing('批', (ink) => extendStroke(moveBar(ink), 1, 10));
     expect(errors).toMatchObject([{ strokeIndex: 1, kind: 'overshoot', detail: 'pastJunction' }]);
   });
 
-  it('passes into free space', () => {
+  test('passes into free space', () => {
     expect(gradeChangedTracing('若', (ink) => extendStroke(ink, 1, 10)).errors).toEqual([]);
   });
 });
 
-it('passes a displaced stroke that leaves a corner open', () => {
+test('passes a displaced stroke that leaves a corner open', () => {
   const moveSide = (ink) => moveStroke(ink, 6, { x: -4, y: -7 });
   expect(gradeChangedTracing('背', moveSide).errors).toEqual([]);
 });
 
 describe.each([2, 3])('two bars on one stem in Step %i', (step) => {
-  it.each([
+  test.each([
     ['土', '士', '3 overshoot'],
     ['士', '土', '1 overshoot'],
     ['末', '未', '1 overshoot'],
@@ -66,7 +66,7 @@ describe.each([2, 3])('two bars on one stem in Step %i', (step) => {
     expect(listErrors(kanji, ink, { step })).toContain(expectedError);
   });
 
-  it('fails 誌 with 土 for 士', () => {
+  test('fails 誌 with 土 for 士', () => {
     const kanji = getKanji('誌');
     const [upperBar, , lowerBar] = kanji.strokes.slice(7);
     const traceWithSpan = (bar, otherBar) => {

@@ -10,12 +10,13 @@ import {
   record,
 } from 'fast-check';
 
+import { DEFAULT_SETTINGS } from '../../constants/defaultSettings';
 import { traceKanji, traceStroke } from '../../dev/handwriting/traceKanji';
 import { gradeAttempt } from '../../lib/grading/gradeAttempt';
 import { ALL_KANJI, getKanji } from '../../lib/kanji/kanjiData';
 import { STEPS } from '../../types/practice';
 import { STRICTNESS_LEVELS } from '../../types/settings';
-import { DEFAULT_SETTINGS, gradeChangedTracing } from './gradingHelpers';
+import { gradeChangedTracing } from './gradingHelpers';
 
 const RUN_OPTIONS = { seed: 191, numRuns: 300 };
 
@@ -30,7 +31,7 @@ const inputFields = {
 };
 
 /** The drift ranges from neat to illegible, so that verdicts fall on both sides of each threshold. */
-const sloppyInput = record({
+const driftingInput = record({
   ...inputFields,
   seed: integer({ min: 0, max: 1000 }),
   drift: integer({ min: 2, max: 14 }),
@@ -53,19 +54,19 @@ function isPass(input, settings = {}) {
   return gradeAttempt({ ...input, settings: { ...input.settings, ...settings } }).result === 'pass';
 }
 
-it.each([
+test.each([
   [{ strictness: 'hard' }, { strictness: 'normal' }],
   [{ strictness: 'normal' }, { strictness: 'easy' }],
   [{ endingCheck: true }, { endingCheck: false }],
   [{ overshootCheck: true }, { overshootCheck: false }],
 ])('keeps a pass when the settings change from %j to %j', (stricter, easier) => {
   assert(
-    property(sloppyInput, (input) => !isPass(input, stricter) || isPass(input, easier)),
+    property(driftingInput, (input) => !isPass(input, stricter) || isPass(input, easier)),
     RUN_OPTIONS,
   );
 });
 
-it('never passes random scribbles of the right stroke count', () => {
+test('never passes random scribbles of the right stroke count', () => {
   const point = record({ x: integer({ min: 0, max: 109 }), y: integer({ min: 0, max: 109 }) });
   const polylines = array(array(point, { minLength: 2, maxLength: 6 }), {
     minLength: 19,
@@ -83,7 +84,7 @@ it('never passes random scribbles of the right stroke count', () => {
   );
 });
 
-it('returns a finite modelToInk for degenerate ink', () => {
+test('returns a finite modelToInk for degenerate ink', () => {
   assert(
     property(degenerateInput, (input) =>
       Object.values(gradeAttempt(input).modelToInk).every(Number.isFinite),
@@ -92,9 +93,9 @@ it('returns a finite modelToInk for degenerate ink', () => {
   );
 });
 
-it('returns at most one error for each written stroke', () => {
+test('returns at most one error for each written stroke', () => {
   assert(
-    property(oneof(sloppyInput, degenerateInput), (input) => {
+    property(oneof(driftingInput, degenerateInput), (input) => {
       const errors = gradeAttempt(input).errors.filter(({ kind }) => kind !== 'missing');
       return new Set(errors.map(({ strokeIndex }) => strokeIndex)).size === errors.length;
     }),
@@ -102,9 +103,9 @@ it('returns at most one error for each written stroke', () => {
   );
 });
 
-it('does not modify its input', () => {
+test('does not modify its input', () => {
   assert(
-    property(sloppyInput, (input) => {
+    property(driftingInput, (input) => {
       const before = JSON.stringify(input);
       gradeAttempt(input);
       return JSON.stringify(input) === before;
@@ -113,18 +114,18 @@ it('does not modify its input', () => {
   );
 });
 
-it('passes a tracing in which every sample is repeated', () => {
+test('passes a tracing in which every sample is repeated', () => {
   const repeatSamples = (ink) => ink.map((stroke) => stroke.flatMap((sample) => [sample, sample]));
   expect(gradeChangedTracing('臓', repeatSamples).errors).toEqual([]);
 });
 
-it('passes a tracing with up to 2,000 samples in a stroke', () => {
+test('passes a tracing with up to 2,000 samples in a stroke', () => {
   const kanji = getKanji('臓');
   const strokes = traceKanji(kanji, { sampleRateHz: 2000 });
   expect(gradeAttempt({ kanji, strokes, step: 3, settings: DEFAULT_SETTINGS }).errors).toEqual([]);
 });
 
-it('marks the surplus of 60 strokes as extra', () => {
+test('marks the surplus of 60 strokes as extra', () => {
   const { errors } = gradeChangedTracing('干', (ink) => Array(20).fill(ink).flat());
   expect(errors.filter(({ kind }) => kind === 'extra')).toHaveLength(57);
 });

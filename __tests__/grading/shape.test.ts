@@ -22,13 +22,13 @@ function gradeChangedStroke(kanjiId, index, changePoints) {
   return gradeChangedTracing(kanjiId, (ink) => replaceStroke(ink, index, traceChanged)).errors;
 }
 
-it('returns exactly one shape error for a zigzag along every long stroke', () => {
+test('returns exactly one shape error for a zigzag along every long stroke', () => {
   const longStrokes = listStrokeCases(({ points }) => getPolylineLength(points) >= 50);
   const createInk = ({ ink, index }) => zigzagStroke(ink, index, 8);
   expect(listMismatches(longStrokes, { createInk, getExpected, step: 3 })).toEqual([]);
 });
 
-it('returns exactly one shape error for every long corner that is cut to a diagonal', () => {
+test('returns exactly one shape error for every long corner that is cut to a diagonal', () => {
   const corneredStrokes = listStrokeCases((stroke) => {
     const body = getModelBody(stroke);
     const length = getPolylineLength(body);
@@ -40,7 +40,7 @@ it('returns exactly one shape error for every long corner that is cut to a diago
   expect(listMismatches(corneredStrokes, { createInk, getExpected, step: 3 })).toEqual([]);
 });
 
-it.each([
+test.each([
   ['displaced', '誌', 13, (points) => movePoints(points, 0, 20)],
   ['tooShort', '宣', 9, (points) => points.slice(11, 21)],
   ['slanted', '誌', 3, ([start]) => [start, ...movePoints([start], 6, 14)]],
@@ -58,7 +58,7 @@ it.each([
   ]);
 });
 
-it.each([
+test.each([
   ['裏', 11],
   ['忘', 5],
   ['存', 5],
@@ -67,7 +67,7 @@ it.each([
   expect(errors).toMatchObject([{ strokeIndex: index, detail: 'cornerExpected' }]);
 });
 
-it.each([
+test.each([
   ['胃', 1, { x: 0, y: 22 }],
   ['宇', 1, { x: -22, y: 0 }],
   ['恩', 7, { x: 22, y: 0 }],
@@ -78,7 +78,7 @@ it.each([
   expect(errors).toMatchObject([{ strokeIndex: index, kind: 'shape', detail: 'displaced' }]);
 });
 
-it('returns contactExpected for a stroke that starts far short of another', () => {
+test('returns contactExpected for a stroke that starts far short of another', () => {
   const detachVertical = (ink) =>
     moveStroke(moveStroke(ink, 4, { x: 0, y: -13 }), 5, { x: 0, y: 13 });
   expect(gradeChangedTracing('庁', detachVertical).errors).toMatchObject([
@@ -86,7 +86,7 @@ it('returns contactExpected for a stroke that starts far short of another', () =
   ]);
 });
 
-it('ignores the ticks of a pen that lands and lifts while moving', () => {
+test('ignores the ticks of a pen that lands and lifts while moving', () => {
   const addTicks = (points) => [
     ...movePoints([points[0]], 6, -3),
     ...points,
@@ -96,7 +96,7 @@ it('ignores the ticks of a pen that lands and lifts while moving', () => {
 });
 
 describe.each([2, 3])('look-alikes in Step %i', (step) => {
-  it.each([
+  test.each([
     ['千', '干', '1 direction'],
     ['于', '干', '3 ending'],
     ['巳', '己', '3 overshoot'],
@@ -111,7 +111,7 @@ describe.each([2, 3])('look-alikes in Step %i', (step) => {
     expect(listErrors(getKanji(kanjiId), ink, { step })).toContain(expectedError);
   });
 
-  it('fails 専 with a dot', () => {
+  test('fails 専 with a dot', () => {
     const kanji = getKanji('専');
     const dot = traceStroke({
       points: [

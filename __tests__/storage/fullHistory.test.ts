@@ -1,5 +1,5 @@
 import { createDemoStorage } from '../../dev/demo/createDemoStorage';
-import { createRandomSource } from '../../dev/handwriting/random';
+import { createRandomSource } from '../../dev/handwriting/randomSource';
 import { traceKanji } from '../../dev/handwriting/traceKanji';
 import { createMemoryStorage } from '../../dev/storage/memoryStorage';
 import { ALL_KANJI } from '../../lib/kanji/kanjiData';

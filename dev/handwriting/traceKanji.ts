@@ -2,7 +2,7 @@ import { getPointAtLength, getPolylineLength } from '../../lib/geometry/polyline
 import type { Point } from '../../types/geometry';
 import type { InkSample, InkStroke } from '../../types/ink';
 import type { Ending, ModelStroke } from '../../types/stroke';
-import { createRandomSource, type RandomSource } from './random';
+import { createRandomSource, type RandomSource } from './randomSource';
 
 export interface TraceOptions {
   seed?: number;

@@ -1,4 +1,13 @@
 import type { Point } from '../../types/geometry';
+import { getDistance } from './polyline';
+
+/** Returns Infinity when `points` is empty. */
+export function getNearestDistance(position: Point, points: Point[]): number {
+  return points.reduce(
+    (nearest, point) => Math.min(nearest, getDistance(position, point)),
+    Infinity,
+  );
+}
 
 export function getDistanceToSegment(point: Point, from: Point, to: Point): number {
   const segmentX = to.x - from.x;

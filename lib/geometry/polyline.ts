@@ -1,4 +1,5 @@
 import type { BoundingBox, Point } from '../../types/geometry';
+import { getAngle, subtractPoints } from './vector';
 
 export function getDistance(from: Point, to: Point): number {
   const deltaX = to.x - from.x;
@@ -123,9 +124,5 @@ export function findEarlierIndex(
 
 /** Signed change of direction at `corner` in degrees; positive is clockwise on screen. */
 export function getTurnAngle(from: Point, corner: Point, to: Point): number {
-  const inX = corner.x - from.x;
-  const inY = corner.y - from.y;
-  const outX = to.x - corner.x;
-  const outY = to.y - corner.y;
-  return (Math.atan2(inX * outY - inY * outX, inX * outX + inY * outY) * 180) / Math.PI;
+  return getAngle(subtractPoints(corner, from), subtractPoints(to, corner));
 }

@@ -4,7 +4,7 @@ import { getDistance } from '../geometry/polyline';
 import { getScale, IDENTITY_TRANSFORM } from '../geometry/transform';
 import { compareSignatures, type StrokePair } from './assignStrokes';
 import { fitTransform, measureMoments, type Moments } from './fitTransform';
-import { matchAnywhere, matchInPosition, type Match } from './matchStrokes';
+import { matchFreehand, matchTracing, type Match } from './matchStrokes';
 import { createSignatures, transformSignature, type Signatures } from './signature';
 import { ALIGNMENT_THRESHOLDS } from './thresholds';
 
@@ -74,7 +74,7 @@ function fitGlobally(signatures: Signatures, match: Match, moments: Moments[]): 
 /** Assigns strokes that were traced over the model. The model stays where it is drawn. */
 export function alignTracing(inkPaths: Point[][], modelPaths: Point[][]): Alignment {
   return {
-    pairs: matchInPosition(createSignatures(inkPaths, modelPaths)).pairs,
+    pairs: matchTracing(createSignatures(inkPaths, modelPaths)).pairs,
     modelToInk: IDENTITY_TRANSFORM,
     isFromMemory: false,
     typicalDeviation: 0,
@@ -86,7 +86,7 @@ export function alignTracing(inkPaths: Point[][], modelPaths: Point[][]): Alignm
 export function alignFreehand(inkPaths: Point[][], modelPaths: Point[][]): Alignment {
   const { neighbourRadius, globalWeight } = ALIGNMENT_THRESHOLDS;
   const signatures = createSignatures(inkPaths, modelPaths);
-  const match = matchAnywhere(signatures);
+  const match = matchFreehand(signatures);
   const { pairs } = match;
   const moments = pairs.map((pair) => measureMoments(signatures, pair));
   const { modelToInk, distances } = fitGlobally(signatures, match, moments);

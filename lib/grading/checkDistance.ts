@@ -59,10 +59,10 @@ export function checkDistance(
   { body, modelBody, trimmedBody, surplusLength }: Overlay,
   context: CheckContext,
 ): Finding | undefined {
-  const isStub =
+  const isTooShort =
     -surplusLength > context.tolerances.endpointDistance &&
     getPolylineLength(body) < SHAPE_THRESHOLDS.minLengthRatio * getPolylineLength(modelBody);
-  if (isStub) return { kind: 'shape', detail: 'tooShort' };
+  if (isTooShort) return { kind: 'shape', detail: 'tooShort' };
 
   const points = resamplePolyline(trimmedBody, STROKE_POINT_COUNT);
   const isNear = (candidate: Point[]): boolean => isWithinTolerances(candidate, modelBody, context);

@@ -2,7 +2,7 @@ import type { StrokePair } from './assignStrokes';
 import type { CountResult } from './checkCount';
 
 /** For each value, returns the length of the longest increasing subsequence that ends with it. */
-function getRunLengths(values: number[]): number[] {
+function getSubsequenceLengths(values: number[]): number[] {
   const lengths: number[] = [];
   for (const value of values) {
     lengths.push(
@@ -25,8 +25,10 @@ function findOutOfSequence(pairs: StrokePair[]): StrokePair[] {
   const sorted = sequence.slice().sort((first, second) => first - second);
   if (sequence.every((modelIndex, rank) => modelIndex === sorted[rank])) return [];
 
-  const lengthsTo = getRunLengths(sequence);
-  const lengthsFrom = getRunLengths(sequence.map((modelIndex) => -modelIndex).reverse()).reverse();
+  const lengthsTo = getSubsequenceLengths(sequence);
+  const lengthsFrom = getSubsequenceLengths(
+    sequence.map((modelIndex) => -modelIndex).reverse(),
+  ).reverse();
   const maxLength = Math.max(...lengthsTo);
   const isOnLongest = (rank: number): boolean =>
     lengthsTo[rank] + lengthsFrom[rank] - 1 === maxLength;

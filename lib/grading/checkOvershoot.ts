@@ -26,9 +26,9 @@ function getBoundaryExcess({ body, model, surplusLength, overrun }: Overlay): nu
 /** A stroke is too long only when it stands out from the writer's own variation. */
 function getMemoryMargin({ isFromMemory, typicalDeviation }: CheckContext): number {
   if (!isFromMemory) return 0;
-  const { minMemoryMargin, maxMemoryMargin, neatDeviation, marginPerDeviation } =
+  const { minMemoryMargin, maxMemoryMargin, baselineDeviation, marginPerDeviation } =
     OVERSHOOT_THRESHOLDS;
-  const addedMargin = marginPerDeviation * Math.max(typicalDeviation - neatDeviation, 0);
+  const addedMargin = marginPerDeviation * Math.max(typicalDeviation - baselineDeviation, 0);
   return Math.min(minMemoryMargin + addedMargin, maxMemoryMargin);
 }
 

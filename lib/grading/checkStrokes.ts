@@ -1,22 +1,15 @@
 import type { GradingError, GradingInput } from '../../types/grading';
 import type { Alignment } from './alignStrokes';
-import type { StrokePair } from './assignStrokes';
 import type { CheckContext, Finding, Neighbours } from './checkContext';
 import { checkCrossings, checkStartGap } from './checkContacts';
 import { checkDistance } from './checkDistance';
 import { checkEnding } from './checkEnding';
 import { checkForm } from './checkForm';
 import { checkBoundary, checkNeighbourLimits } from './checkOvershoot';
+import { createStrokeError } from './createStrokeError';
 import { overlayStroke } from './overlayStroke';
 import type { WrittenStroke } from './prepareInk';
 import { TOLERANCES } from './thresholds';
-
-export function createStrokeError(
-  { inkIndex, modelIndex }: StrokePair,
-  finding: Finding,
-): GradingError {
-  return { strokeIndex: inkIndex + 1, modelStrokeIndex: modelIndex + 1, ...finding };
-}
 
 /** Returns the first error of each pair. A stroke is checked alone, then against the others. */
 export function checkStrokes(

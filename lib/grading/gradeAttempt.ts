@@ -4,7 +4,8 @@ import { alignFreehand, alignTracing, type Alignment } from './alignStrokes';
 import { checkCount } from './checkCount';
 import { findMisorderedPairs } from './checkOrder';
 import { isTooSmall } from './checkSize';
-import { checkStrokes, createStrokeError } from './checkStrokes';
+import { checkStrokes } from './checkStrokes';
+import { createStrokeError } from './createStrokeError';
 import { prepareInk, type WrittenStroke } from './prepareInk';
 
 function sortByStrokeIndex(errors: GradingError[]): GradingError[] {

@@ -12,7 +12,7 @@ export interface Match {
   modelToInk: AffineTransform;
 }
 
-function matchUnder({ ink, model }: Signatures, modelToInk: AffineTransform): Match {
+function matchWithTransform({ ink, model }: Signatures, modelToInk: AffineTransform): Match {
   const positionedModel = model.map((signature) => transformSignature(signature, modelToInk));
   return { pairs: assignStrokes(ink, positionedModel), modelToInk };
 }
@@ -22,7 +22,7 @@ function refineMatch(signatures: Signatures, match: Match): Match {
   const moments = match.pairs.map((pair) => measureMoments(signatures, pair));
   const weights = moments.map(() => 1);
   const modelToInk = fitTransform(moments, weights, match.modelToInk);
-  return matchUnder(signatures, modelToInk);
+  return matchWithTransform(signatures, modelToInk);
 }
 
 /** With unequal counts, the ink may be the beginning of the character, all of it, or any part. */
@@ -38,18 +38,18 @@ function getTotalCost({ pairs }: Match): number {
 }
 
 /** Matches a character of unknown size and position. */
-export function matchAnywhere(signatures: Signatures): Match {
+export function matchFreehand(signatures: Signatures): Match {
   const { minCostGain } = ALIGNMENT_THRESHOLDS;
   return listInitialTransforms(signatures)
-    .map((initial) => refineMatch(signatures, matchUnder(signatures, initial)))
+    .map((initial) => refineMatch(signatures, matchWithTransform(signatures, initial)))
     .reduce((best, match) =>
       getTotalCost(match) + minCostGain < getTotalCost(best) ? match : best,
     );
 }
 
 /** Matches a tracing. A fit is needed only to rule out that an offset has caused a misorder. */
-export function matchInPosition(signatures: Signatures): Match {
-  const match = matchUnder(signatures, IDENTITY_TRANSFORM);
+export function matchTracing(signatures: Signatures): Match {
+  const match = matchWithTransform(signatures, IDENTITY_TRANSFORM);
   const isInOrder = match.pairs.every(({ inkIndex, modelIndex }) => inkIndex === modelIndex);
   return isInOrder ? match : refineMatch(signatures, match);
 }

@@ -38,7 +38,7 @@ export function getModelBody({ points, hook }: ModelStroke): Point[] {
   );
 }
 
-function getProtrusion(body: Point[], modelBody: Point[], end: StrokeEnd): number {
+function getDistancePastEnd(body: Point[], modelBody: Point[], end: StrokeEnd): number {
   const offset = subtractPoints(orderFromEnd(body, end)[0], orderFromEnd(modelBody, end)[0]);
   return Math.max(getDotProduct(offset, getOutwardDirection(modelBody, end)), 0);
 }
@@ -50,8 +50,8 @@ function measureOverrun(
   surplusLength: number,
 ): Overlay['overrun'] {
   if (surplusLength <= 0) return { start: 0, end: 0 };
-  const start = getProtrusion(body, modelBody, 'start');
-  const end = getProtrusion(body, modelBody, 'end');
+  const start = getDistancePastEnd(body, modelBody, 'start');
+  const end = getDistancePastEnd(body, modelBody, 'end');
   const fraction = Math.min(surplusLength / (start + end), 1);
   return { start: start * fraction, end: end * fraction };
 }

@@ -122,8 +122,8 @@ export const SHAPE_THRESHOLDS = {
 export const OVERSHOOT_THRESHOLDS = {
   /** Margin of `Stroke.boundary` around the bounding box. */
   boundaryMargin: 4,
-  /** From memory a further margin grows with the typical deviation beyond a neat writer's. */
-  neatDeviation: 1.5,
+  /** From memory a further margin grows with the typical deviation beyond this baseline. */
+  baselineDeviation: 1.5,
   marginPerDeviation: 6,
   minMemoryMargin: 3,
   maxMemoryMargin: 12,

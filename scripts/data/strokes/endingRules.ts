@@ -20,7 +20,7 @@ const MIN_CHECKED_STOP_LENGTH = 20;
 /** An end this near another stroke touches it. */
 const CONTACT_DISTANCE = 4;
 /** The sides of 口 and 日 end within this distance of the ends of the bar that closes them. */
-const BOX_FOOT_LENGTH = 8;
+const MAX_BOX_SIDE_PROTRUSION = 8;
 /** A shorter vertical that leans left, as on the right of 艹, is often written as a sweep. */
 const MAX_LEANING_LENGTH = 30;
 const MIN_LEAN = 2;
@@ -71,7 +71,7 @@ function isStopChecked(strokes: TypedStroke[], index: number): boolean {
     .filter(({ type }) => type.startsWith('㇐'))
     .flatMap((bar) => [bar.points[0], getEnd(bar)]);
   const isBoxSide =
-    /^[㇑㇕]/u.test(stroke.type) && isEndNear(stroke, laterBarEnds, BOX_FOOT_LENGTH);
+    /^[㇑㇕]/u.test(stroke.type) && isEndNear(stroke, laterBarEnds, MAX_BOX_SIDE_PROTRUSION);
   return !(
     length < MIN_CHECKED_STOP_LENGTH ||
     isLeaning ||

@@ -1,4 +1,5 @@
 import { getDistance } from '../../../lib/geometry/polyline';
+import { getCrossProduct, getDirection, subtractPoints } from '../../../lib/geometry/vector';
 import type { NibSample } from '../../../lib/ink/nibOutline';
 import type { Point } from '../../../types/geometry';
 import { roundCoordinate } from './samplePath';
@@ -21,14 +22,14 @@ const MAX_JOIN_PROTRUSION = 1.5;
 /** How far a joining cap stays from the far edge of the other stroke, in units. */
 const FAR_EDGE_MARGIN = 0.9;
 
-interface Contact {
+interface NearestSample {
   samples: NibSample[];
   index: number;
   distance: number;
 }
 
-function findContact(point: Point, strokes: NibSample[][]): Contact | undefined {
-  let nearest: Contact | undefined;
+function findNearestSample(point: Point, strokes: NibSample[][]): NearestSample | undefined {
+  let nearest: NearestSample | undefined;
   for (const samples of strokes) {
     for (const [index, sample] of samples.entries()) {
       const distance = getDistance(point, sample);
@@ -38,16 +39,19 @@ function findContact(point: Point, strokes: NibSample[][]): Contact | undefined 
   return nearest;
 }
 
-function isHanging([cap, inner]: NibSample[], { samples, index, distance }: Contact): boolean {
+function isHanging(
+  [cap, inner]: NibSample[],
+  { samples, index, distance }: NearestSample,
+): boolean {
   const slopeDegrees = (Math.atan2(inner.y - cap.y, inner.x - cap.x) * 180) / Math.PI;
   return slopeDegrees > 84 && slopeDegrees < 120 && cap.y - samples[index].y > distance / 2;
 }
 
-function getJoinInset([cap, inner]: NibSample[], { samples, index }: Contact): number {
+function getJoinInset([cap, inner]: NibSample[], { samples, index }: NearestSample): number {
   if (index < CORNER_SAMPLE_COUNT || index >= samples.length - CORNER_SAMPLE_COUNT) return 0;
   const [from, to] = [samples[index], samples[index + 1]];
-  const getOffset = ({ x, y }: Point): number =>
-    ((x - from.x) * (to.y - from.y) - (y - from.y) * (to.x - from.x)) / getDistance(from, to);
+  const getOffset = (point: Point): number =>
+    getCrossProduct(subtractPoints(point, from), getDirection(from, to));
   const sine = (getOffset(inner) - getOffset(cap)) / getDistance(cap, inner);
   const protrusion = -Math.sign(sine) * getOffset(cap);
   if (Math.abs(sine) < MIN_JOIN_SINE || protrusion > MAX_JOIN_PROTRUSION) return 0;
@@ -67,7 +71,7 @@ export function fitInset(
   samples: NibSample[],
   otherStrokes: NibSample[][],
 ): number {
-  const contact = findContact(pathEnd, otherStrokes);
+  const contact = findNearestSample(pathEnd, otherStrokes);
   if (!contact) return 0;
   const isLong = samples.length > MIN_HANGING_SAMPLE_COUNT;
   const joinDistance =

@@ -1,3 +1,4 @@
+import { getNearestDistance } from '../../../lib/geometry/pointDistance';
 import { getDistance, getTurnAngle, interpolatePoint } from '../../../lib/geometry/polyline';
 import { getEntry, NUMBER_RADIUS } from '../../../lib/ink/annotations';
 import type { NibSample } from '../../../lib/ink/nibOutline';
@@ -32,17 +33,10 @@ const COST_WEIGHTS = {
   perUnitOfAmbiguity: 8,
 };
 
-function getNearestDistance(position: Point, points: Point[]): number {
-  return points.reduce(
-    (nearest, point) => Math.min(nearest, getDistance(position, point)),
-    Infinity,
-  );
-}
-
 function getOverlapDepth(position: Point, samples: NibSample[]): number {
-  const reach = NUMBER_RADIUS + STROKE_CLEARANCE;
+  const minDistance = NUMBER_RADIUS + STROKE_CLEARANCE;
   return samples.reduce(
-    (depth, sample) => Math.max(depth, reach + sample.radius - getDistance(position, sample)),
+    (depth, sample) => Math.max(depth, minDistance + sample.radius - getDistance(position, sample)),
     0,
   );
 }
