@@ -5,8 +5,7 @@ import { listStrings } from '../../../constants/strings/list';
 import { colors, MIN_TARGET_SIZE, radii, spacing } from '../../../constants/theme';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { filterKanji, KANJI_FILTERS } from '../../../lib/kanji/filterKanji';
-import { AppText } from '../../ui/AppText';
-import { formatLabel } from '../../ui/CaptionedLabel';
+import { CaptionedLabel, formatLabel } from '../../ui/CaptionedLabel';
 import { PressableSurface } from '../../ui/PressableSurface';
 import type { ListCriteria } from './useListCriteria';
 
@@ -34,13 +33,12 @@ export function FilterChips({ criteria, isStretched }: FilterChipsProps): ReactE
             onPress={() => criteria.changeFilter(filter)}
             style={[styles.chip, isStretched && styles.stretched, isSelected && styles.selected]}
           >
-            <AppText
+            <CaptionedLabel
+              label={{ ...label, text: `${label.text} ${kanjiCount}` }}
+              layout="centred"
               size="small"
-              font="bold"
               color={isSelected ? colors.textOnAccent : colors.textMuted}
-            >
-              {label.text} {kanjiCount}
-            </AppText>
+            />
           </PressableSurface>
         );
       })}
@@ -55,7 +53,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
-    borderRadius: radii.full,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

@@ -9,9 +9,13 @@ const MIN_SIDE_GRID_WIDTH = 260;
 const MIN_WIDE_WIDTH = 940;
 const MIN_MEDIUM_WIDTH = 730;
 const MIN_TABLET_GRID_WIDTH = 600;
+const MIN_TABLET_GRID_HEIGHT = 700;
 
 const PHONE_GRID = { targetTileSize: 77, tileGap: spacing.sm, indexMargin: spacing.sm };
 const TABLET_GRID = { targetTileSize: 106, tileGap: spacing.md, indexMargin: spacing.xl };
+const SHORT_TABLET_GRID = { ...TABLET_GRID, targetTileSize: 88 };
+
+type GridMetrics = Record<keyof typeof PHONE_GRID, number>;
 
 /** All lengths are in points. */
 export interface GridLayout {
@@ -36,8 +40,8 @@ interface ScreenMetrics extends Pick<LayoutMode, 'width' | 'height' | 'screenPad
   fontScale: number;
 }
 
-function getGridLayout(width: number, paddingLeft: number, isTablet: boolean): GridLayout {
-  const { targetTileSize, tileGap, indexMargin } = isTablet ? TABLET_GRID : PHONE_GRID;
+function getGridLayout(width: number, paddingLeft: number, metrics: GridMetrics): GridLayout {
+  const { targetTileSize, tileGap, indexMargin } = metrics;
   const indexWidth = MIN_TARGET_SIZE + indexMargin;
   const rowWidth = width - paddingLeft - indexWidth;
   const columnCount = Math.max(1, Math.round((rowWidth + tileGap) / (targetTileSize + tileGap)));
@@ -48,11 +52,17 @@ function getGridLayout(width: number, paddingLeft: number, isTablet: boolean): G
 export function getListLayout(metrics: ScreenMetrics): ListLayout {
   const { width, height, screenPadding, fontScale } = metrics;
   if (height < MIN_STACKED_HEIGHT && width >= SIDE_HEADER_WIDTH + MIN_SIDE_GRID_WIDTH) {
-    const grid = getGridLayout(width - screenPadding - SIDE_HEADER_WIDTH, screenPadding, false);
+    const grid = getGridLayout(
+      width - screenPadding - SIDE_HEADER_WIDTH,
+      screenPadding,
+      PHONE_GRID,
+    );
     return { variant: 'side', headerWidth: SIDE_HEADER_WIDTH, grid };
   }
 
-  const grid = getGridLayout(width, screenPadding, width >= MIN_TABLET_GRID_WIDTH);
+  const tabletGrid = height >= MIN_TABLET_GRID_HEIGHT ? TABLET_GRID : SHORT_TABLET_GRID;
+  const gridMetrics = width >= MIN_TABLET_GRID_WIDTH ? tabletGrid : PHONE_GRID;
+  const grid = getGridLayout(width, screenPadding, gridMetrics);
   const scaledWidth = width / Math.max(1, Math.min(fontScale, MAX_FONT_SCALE));
   if (scaledWidth < MIN_MEDIUM_WIDTH) {
     return { variant: 'narrow', headerWidth: width - 2 * screenPadding, grid };
