@@ -27,7 +27,7 @@ export function StackScreen({
   accessory,
   children,
 }: StackScreenProps): ReactElement {
-  const { screenPadding } = useLayoutMode();
+  const { screenPadding, isNarrow } = useLayoutMode();
   return (
     <View style={styles.screen}>
       <TopBar style={[styles.bar, { paddingHorizontal: screenPadding }]}>
@@ -37,7 +37,13 @@ export function StackScreen({
           onPress={() => router.back()}
         />
         <View style={styles.fill}>
-          <CaptionedLabel label={title} layout="inline" size="subtitle" isHeading />
+          <CaptionedLabel
+            label={title}
+            layout="inline"
+            size="subtitle"
+            captionSize={isNarrow ? 'caption' : 'small'}
+            isHeading
+          />
         </View>
         {accessory}
       </TopBar>

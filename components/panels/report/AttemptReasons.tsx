@@ -38,6 +38,7 @@ export function AttemptReasons({ attempt }: { attempt: Attempt }): ReactElement 
             label={describeErrors(errors, kind)}
             layout="inline"
             size="body"
+            captionSize="caption"
             color={palettes.fail.accent}
           />
           <AppText size="small">{reportStrings.explanationsByKind[kind]}</AppText>

@@ -18,6 +18,7 @@ interface ChartRowProps {
 }
 
 const BAR_HEIGHT = 12;
+const MIN_TRACK_WIDTH = 72;
 /** Fits four digits and a unit. */
 const VALUE_WIDTH = 54;
 
@@ -38,7 +39,7 @@ export function ChartRow({
       aria-label={`${formatLabel(label)} ${valueText}`}
       style={styles.row}
     >
-      <View style={{ width: labelWidth * fontScale }}>
+      <View style={[styles.label, { width: labelWidth * fontScale }]}>
         <CaptionedLabel label={label} size="small" />
       </View>
       <View style={[styles.track, { backgroundColor: palette.tint }]}>
@@ -61,7 +62,8 @@ export function ChartRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  track: { flex: 1, height: BAR_HEIGHT, borderRadius: radii.full },
+  label: { flexShrink: 1 },
+  track: { flexGrow: 1, width: MIN_TRACK_WIDTH, height: BAR_HEIGHT, borderRadius: radii.full },
   bar: { minWidth: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: radii.full },
   value: { textAlign: 'right' },
 });
