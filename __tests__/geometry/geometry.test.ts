@@ -21,19 +21,19 @@ const createPoints = (...pairs) => pairs.map(([x, y]) => ({ x, y }));
 const corner = createPoints([0, 0], [20, 0], [20, 20]);
 
 describe('resamplePolyline', () => {
-  it('spaces points equally along the arc', () => {
+  test('spaces points equally along the arc', () => {
     expect(resamplePolyline(corner, 5)).toEqual(
       createPoints([0, 0], [10, 0], [20, 0], [20, 10], [20, 20]),
     );
   });
 
-  it('repeats the point of a polyline of zero length', () => {
+  test('repeats the point of a polyline of zero length', () => {
     expect(resamplePolyline(createPoints([3, 4], [3, 4]), 3)).toEqual(
       createPoints([3, 4], [3, 4], [3, 4]),
     );
   });
 
-  it('returns only points of the polyline', () => {
+  test('returns only points of the polyline', () => {
     assert(
       property(polyline, (points) =>
         resamplePolyline(points, 32).every((point) => getDistanceToPolyline(point, points) < 1e-9),
@@ -43,7 +43,7 @@ describe('resamplePolyline', () => {
   });
 });
 
-it('slices a polyline to the requested arc length', () => {
+test('slices a polyline to the requested arc length', () => {
   assert(
     property(polyline, (points) => {
       const length = getPolylineLength(points);
@@ -56,11 +56,11 @@ it('slices a polyline to the requested arc length', () => {
 });
 
 describe('simplifyPolyline', () => {
-  it('keeps only the ends and the corner', () => {
+  test('keeps only the ends and the corner', () => {
     expect(simplifyPolyline(resamplePolyline(corner, 41), 1)).toEqual(corner);
   });
 
-  it('stays within the tolerance of every point', () => {
+  test('stays within the tolerance of every point', () => {
     assert(
       property(polyline, (points) => {
         const simplified = simplifyPolyline(points, 5);
@@ -71,39 +71,39 @@ describe('simplifyPolyline', () => {
   });
 });
 
-it('averages a cluster of points into one', () => {
+test('averages a cluster of points into one', () => {
   const points = createPoints([0, 0], [10, 0.5], [10, -0.5], [20, 0]);
   expect(averageClusters(points, 2)).toEqual(createPoints([0, 0], [10, 0], [20, 0]));
 });
 
 describe('findIntersections', () => {
-  it('returns crossings in the order of the first polyline', () => {
+  test('returns crossings in the order of the first polyline', () => {
     const intersections = findIntersections(corner, createPoints([25, 15], [5, -5]));
     expect(intersections.map(({ arcLength }) => arcLength)).toEqual([10, 30]);
   });
 
-  it('returns none for collinear segments', () => {
+  test('returns none for collinear segments', () => {
     expect(findIntersections(createPoints([0, 0], [9, 0]), createPoints([3, 0], [6, 0]))).toEqual(
       [],
     );
   });
 });
 
-it('extends a polyline along the direction of each end', () => {
+test('extends a polyline along the direction of each end', () => {
   expect(extendPolyline(corner, 5)).toEqual([{ x: -5, y: 0 }, ...corner, { x: 20, y: 25 }]);
 });
 
-it('returns a positive angle for a clockwise turn on screen', () => {
+test('returns a positive angle for a clockwise turn on screen', () => {
   expect(getTurnAngle(...corner)).toBe(90);
 });
 
-it('undoes a transform with its inverse', () => {
+test('undoes a transform with its inverse', () => {
   const transform = { a: 2, b: 1, c: -2, d: 3, e: 7, f: -4 };
   expect(
     transformPoint(transformPoint({ x: 5, y: 9 }, transform), invertTransform(transform)),
   ).toEqual({ x: 5, y: 9 });
 });
 
-it('returns the lower middle value as the median of an even count', () => {
+test('returns the lower middle value as the median of an even count', () => {
   expect(getMedian([100, 2, 9, 30])).toBe(9);
 });

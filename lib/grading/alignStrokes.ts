@@ -60,7 +60,7 @@ function fitGlobally(signatures: Signatures, match: Match, moments: Moments[]): 
   };
   const weights = getInlierWeights(getSizeResiduals(signatures, pairs));
   const fit = fitWithWeights(weights);
-  // Of two strokes, neither can be singled out.
+  // With two strokes, neither is an outlier.
   if (pairs.length <= 2) return fit;
 
   const worstIndex = fit.distances.indexOf(Math.max(...fit.distances));
