@@ -1,11 +1,12 @@
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { fireEvent, render, screen, within } from '@testing-library/react-native';
 
 import { KnowledgeView } from '../../components/panels/knowledge/KnowledgeView';
-import { createMemoryStorage } from '../../dev/storage/memoryStorage';
-import { createStorageEntries } from '../../dev/storage/createStorageEntries';
 import { getPlaybackTimeline } from '../../lib/ink/playbackTimeline';
 import { getKanji } from '../../lib/kanji/kanjiData';
 import { getWritingLayout } from '../../lib/layout/writingLayout';
+import { advanceTime } from '../support/advanceTime';
+import { createUserStorage } from '../support/createUserStorage';
+import { pressControl } from '../support/pressControl';
 import { renderApp } from '../support/renderApp';
 
 const TABLET = { width: 1180, height: 756 };
@@ -20,10 +21,6 @@ function createView(kanji, size = TABLET) {
   );
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 function getCaption() {
   return screen.queryByText(/^\d+画目・/)?.props.children;
 }
@@ -33,7 +30,7 @@ async function collectCaptions(kanjiId) {
   const { durationMs } = getPlaybackTimeline(getKanji(kanjiId).strokes, false);
   const captions = [getCaption()];
   for (let elapsedMs = 0; elapsedMs < durationMs + 400; elapsedMs += 200) {
-    await act(() => jest.advanceTimersByTimeAsync(200));
+    await advanceTime(200);
     if (getCaption() !== captions.at(-1)) captions.push(getCaption());
   }
   return captions;
@@ -44,10 +41,7 @@ beforeEach(() => {
 });
 
 test('opens from the step switcher', async () => {
-  const storage = createMemoryStorage(
-    createStorageEntries({ settings: { hasSeenHowToWrite: true } }),
-  );
-  await renderApp({ initialUrl: '/practice/映', storage });
+  await renderApp({ initialUrl: '/practice/映', storage: createUserStorage() });
 
   fireEvent.press(await screen.findByLabelText(/Knowledge/));
 
@@ -65,9 +59,9 @@ describe('player', () => {
 
   test('plays them again on Replay', async () => {
     render(createView(getKanji('寸')));
-    pressButton('3画目');
+    await pressControl('3画目');
 
-    pressButton(/Replay/);
+    await pressControl(/Replay/);
 
     expect(await collectCaptions('寸')).toEqual(FULL_PLAYBACK);
   });
@@ -75,7 +69,7 @@ describe('player', () => {
   test('holds the next stroke on Forward', async () => {
     render(createView(getKanji('寸')));
 
-    pressButton(/Forward/);
+    await pressControl(/Forward/);
 
     expect(await collectCaptions('寸')).toEqual(['2画目・はね']);
   });
@@ -84,15 +78,15 @@ describe('player', () => {
     render(createView(getKanji('寸')));
     await collectCaptions('寸');
 
-    pressButton(/Back/);
+    await pressControl(/Back/);
 
     expect(getCaption()).toBe('3画目・とめ');
   });
 
-  test('shows the stroke of a pressed strip cell', () => {
+  test('shows the stroke of a pressed strip cell', async () => {
     render(createView(getKanji('臓'), PHONE));
 
-    pressButton('17画目');
+    await pressControl('17画目');
 
     expect(getCaption()).toBe('17画目・はね');
   });
@@ -100,17 +94,17 @@ describe('player', () => {
   test.each([
     [/Back/, '1画目'],
     [/Forward/, '3画目'],
-  ])('disables %s at %s', (buttonName, cellName) => {
+  ])('disables %s at %s', async (buttonName, cellName) => {
     render(createView(getKanji('寸')));
 
-    pressButton(cellName);
+    await pressControl(cellName);
 
     expect(screen.getByRole('button', { name: buttonName })).toBeDisabled();
   });
 
-  test('keeps the held stroke through a rotation', () => {
+  test('keeps the held stroke through a rotation', async () => {
     render(createView(getKanji('寸'), TABLET));
-    pressButton('2画目');
+    await pressControl('2画目');
 
     screen.rerender(createView(getKanji('寸'), PHONE));
 
@@ -119,7 +113,7 @@ describe('player', () => {
 
   test('restarts for another kanji', async () => {
     render(createView(getKanji('映')));
-    pressButton('9画目');
+    await pressControl('9画目');
 
     screen.rerender(createView(getKanji('寸')));
 

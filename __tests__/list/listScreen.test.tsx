@@ -11,6 +11,8 @@ import { useAppContext } from '../../hooks/AppProvider';
 import type { AppStore } from '../../lib/store/createAppStore';
 import type { AttemptResult } from '../../types/grading';
 import type { Step } from '../../types/practice';
+import { advanceTime } from '../support/advanceTime';
+import { pressControl } from '../support/pressControl';
 import { renderApp } from '../support/renderApp';
 
 const TILE_NAME = /^[一-龠](、|$)/;
@@ -50,12 +52,8 @@ async function earnFlowerInPractice(kanjiId: string) {
   act(() => router.navigate('/'));
 }
 
-function pressControl(role: 'button' | 'radio', name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-}
-
-function enterQuery(query: string) {
-  pressControl('button', /Search/);
+async function enterQuery(query: string) {
+  await pressControl(/Search/);
   fireEvent.changeText(screen.getByRole('searchbox'), query);
 }
 
@@ -92,7 +90,7 @@ describe('tiles', () => {
     const app = await renderList();
     await recordChecks('宇', 'pass', [1]);
 
-    pressControl('button', /^宇、/);
+    await pressControl(/^宇、/);
 
     expect(app.getPathname()).toBe('/practice');
     expect(store.getState()).toMatchObject({ currentKanjiId: '宇', practiceView: 2 });
@@ -112,7 +110,7 @@ describe('cards', () => {
   test('start with the first kanji', async () => {
     const app = await renderList();
 
-    pressControl('button', /Start 胃/);
+    await pressControl(/Start 胃/);
 
     expect(app.getPathname()).toBe('/practice');
   });
@@ -149,7 +147,7 @@ describe('cards', () => {
   test('open the review quiz', async () => {
     const app = await renderList(createDemoStorage('in-progress'));
 
-    pressControl('button', /Review/);
+    await pressControl(/Review/);
 
     expect(app.getPathname()).toBe('/quiz');
   });
@@ -167,14 +165,14 @@ describe('sort', () => {
   test('by radical names each radical and its stroke count', async () => {
     await renderList();
 
-    pressControl('radio', /Radical/);
+    await pressControl(/Radical/, 'radio');
 
     expect(screen.getByRole('heading', { name: '亻 (2画) にんべん' })).toBeOnTheScreen();
   });
 
   test('by stroke count is kept after a restart', async () => {
     const app = await renderList();
-    await act(async () => pressControl('radio', /Strokes/));
+    await pressControl(/Strokes/, 'radio');
     app.unmount();
 
     await renderList(app.storage);
@@ -185,7 +183,7 @@ describe('sort', () => {
   test('has an index that jumps to a section', async () => {
     await renderList();
 
-    pressControl('button', 'ら行へ');
+    await pressControl('ら行へ');
 
     expect(listTileNames()).toContain('卵');
   });
@@ -197,7 +195,7 @@ describe('filter', () => {
     await recordChecks('宇', 'fail', [1, 1]);
     await recordChecks('臓', 'fail', [1, 1, 1]);
 
-    pressControl('radio', /Difficult 1/);
+    await pressControl(/Difficult 1/, 'radio');
 
     expect(listTileNames()).toEqual(['臓']);
   });
@@ -205,16 +203,16 @@ describe('filter', () => {
   test('まだの字 hides a kanji with a flower', async () => {
     await renderList(createDemoStorage('almost-complete'));
 
-    pressControl('radio', /No flower yet/);
+    await pressControl(/No flower yet/, 'radio');
 
     expect(listTileNames()).toEqual(['亡、ステップ1・2 合格']);
   });
 
   test('that leaves no kanji offers to show all', async () => {
     await renderList();
-    pressControl('radio', /Difficult/);
+    await pressControl(/Difficult/, 'radio');
 
-    pressControl('button', /Show all/);
+    await pressControl(/Show all/);
 
     expect(listTileNames()).toContain('胃');
   });
@@ -224,7 +222,7 @@ describe('search', () => {
   test('shows the grade-6 kanji of a pasted list', async () => {
     await renderList();
 
-    enterQuery('宇宙、映画');
+    await enterQuery('宇宙、映画');
 
     expect(listTileNames()).toEqual([...'宇映宙']);
   });
@@ -232,7 +230,7 @@ describe('search', () => {
   test('says that a kanji is not taught in grade 6', async () => {
     await renderList();
 
-    enterQuery('花');
+    await enterQuery('花');
 
     expect(screen.getByText('「花」は、6年生の漢字ではないよ。')).toBeOnTheScreen();
   });
@@ -240,25 +238,25 @@ describe('search', () => {
   test('leaves the text of the field as typed', async () => {
     await renderList();
 
-    enterQuery(' ｶﾞｋ');
+    await enterQuery(' ｶﾞｋ');
 
     expect(screen.getByRole('searchbox').props.value).toBe(' ｶﾞｋ');
   });
 
   test('covers the kanji that a filter had hidden', async () => {
     await renderList();
-    pressControl('radio', /Difficult/);
+    await pressControl(/Difficult/, 'radio');
 
-    enterQuery('たまご');
+    await enterQuery('たまご');
 
     expect(listTileNames()).toEqual(['卵']);
   });
 
   test('shows every kanji again when it is closed', async () => {
     await renderList();
-    enterQuery('たまご');
+    await enterQuery('たまご');
 
-    pressControl('button', /Close search/);
+    await pressControl(/Close search/);
 
     expect(screen.getByRole('radio', { name: /All 191/ })).toBeChecked();
   });
@@ -284,7 +282,7 @@ describe('a new flower', () => {
 
   test('removes a query that would hide it', async () => {
     await renderList();
-    enterQuery('卵');
+    await enterQuery('卵');
 
     await earnFlowerInPractice('宇');
 
@@ -293,8 +291,8 @@ describe('a new flower', () => {
 
   test('removes the まだの字 filter but keeps a query that matches it', async () => {
     await renderList();
-    enterQuery('宇宙');
-    pressControl('radio', /No flower yet/);
+    await enterQuery('宇宙');
+    await pressControl(/No flower yet/, 'radio');
 
     await earnFlowerInPractice('宇');
 
@@ -305,7 +303,7 @@ describe('a new flower', () => {
     await renderList();
     await earnFlowerInPractice('宇');
 
-    pressControl('radio', /No flower yet/);
+    await pressControl(/No flower yet/, 'radio');
 
     expect(screen.getByRole('radio', { name: /No flower yet/ })).toBeChecked();
   });
@@ -314,11 +312,11 @@ describe('a new flower', () => {
     await renderList();
     act(() => router.navigate('/practice'));
     await recordChecks('宇', 'pass', [1, 2, 3]);
-    act(() => jest.advanceTimersByTime(1500));
+    await advanceTime(1500);
     expect(store.getState().newFlowerKanjiId).toBe('宇');
 
     act(() => router.navigate('/'));
-    act(() => jest.advanceTimersByTime(1500));
+    await advanceTime(1500);
 
     expect(store.getState().newFlowerKanjiId).toBeNull();
   });

@@ -5,13 +5,10 @@ import { StrokeAnimation } from '../../components/domain/glyph/StrokeAnimation';
 import { swapStrokes } from '../../dev/handwriting/injectMistakes';
 import { traceKanji } from '../../dev/handwriting/traceKanji';
 import { getKanji } from '../../lib/kanji/kanjiData';
-import {
-  checkStrokes,
-  getWrittenStrokeCount,
-  openPractice,
-  pressControl,
-} from '../support/openPractice';
-import { advanceTime, writeStrokes } from '../support/writeStrokes';
+import { advanceTime } from '../support/advanceTime';
+import { checkStrokes, getWrittenStrokeCount, openPractice } from '../support/openPractice';
+import { pressControl } from '../support/pressControl';
+import { writeStrokes } from '../support/writeStrokes';
 
 const CORRECT_STROKES = traceKanji(getKanji('寸'), { sampleRateHz: 30 });
 const SWAPPED_STROKES = swapStrokes(CORRECT_STROKES, 1);

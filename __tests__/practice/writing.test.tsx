@@ -6,12 +6,13 @@ import PagerView from 'react-native-pager-view';
 import { InkGlyph } from '../../components/domain/glyph/InkGlyph';
 import { LiveInk } from '../../components/domain/writing/LiveInk';
 import { traceKanji } from '../../dev/handwriting/traceKanji';
-import { createStorageEntries } from '../../dev/storage/createStorageEntries';
-import { createMemoryStorage } from '../../dev/storage/memoryStorage';
 import { getKanji } from '../../lib/kanji/kanjiData';
-import { getWrittenStrokeCount, openPractice, pressControl } from '../support/openPractice';
+import { advanceTime } from '../support/advanceTime';
+import { createUserStorage } from '../support/createUserStorage';
+import { getWrittenStrokeCount, openPractice } from '../support/openPractice';
+import { pressControl } from '../support/pressControl';
 import { renderApp } from '../support/renderApp';
-import { advanceTime, createTouchEmitter, writeStrokes } from '../support/writeStrokes';
+import { createTouchEmitter, writeStrokes } from '../support/writeStrokes';
 
 const STROKES = traceKanji(getKanji('寸'), { sampleRateHz: 30 });
 const FIRST_STROKE = STROKES.slice(0, 1);
@@ -239,8 +240,7 @@ describe('navigation', () => {
   });
 
   test('a tap on the current tile does not render Practice', async () => {
-    const entries = createStorageEntries({ settings: { hasSeenHowToWrite: true } });
-    await renderApp({ storage: createMemoryStorage(entries) });
+    await renderApp({ storage: createUserStorage() });
     await advanceTime(0);
     const { props } = screen.UNSAFE_getByType(InkGlyph);
 

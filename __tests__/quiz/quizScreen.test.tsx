@@ -1,41 +1,37 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { swapStrokes } from '../../dev/handwriting/injectMistakes';
 import { traceKanji } from '../../dev/handwriting/traceKanji';
-import { createStorageEntries } from '../../dev/storage/createStorageEntries';
-import { createMemoryStorage } from '../../dev/storage/memoryStorage';
 import { getKanji } from '../../lib/kanji/kanjiData';
 import { createAppStore } from '../../lib/store/createAppStore';
+import { advanceTime } from '../support/advanceTime';
 import { createProgress, DIFFICULT_CHECKS, FLOWER_CHECKS } from '../support/createProgress';
+import { createUserStorage } from '../support/createUserStorage';
 import { EMPTY_TABS } from '../support/emptyTabs';
+import { pressControl } from '../support/pressControl';
 import { renderApp } from '../support/renderApp';
-import { advanceTime, writeStrokes } from '../support/writeStrokes';
+import { writeStrokes } from '../support/writeStrokes';
 
 const TWO_FLOWERS = { 寸: FLOWER_CHECKS, 干: FLOWER_CHECKS };
 
 function openQuiz(checksByKanjiId, overrides = EMPTY_TABS) {
-  const settings = { hasSeenHowToWrite: true };
-  const entries = createStorageEntries({ settings, progress: createProgress(checksByKanjiId) });
-  return renderApp({ initialUrl: '/quiz', overrides, storage: createMemoryStorage(entries) });
-}
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
+  const storage = createUserStorage(createProgress(checksByKanjiId));
+  return renderApp({ initialUrl: '/quiz', overrides, storage });
 }
 
 async function checkAnswer(kanjiId, result) {
   const strokes = traceKanji(getKanji(kanjiId), { sampleRateHz: 30 });
   await writeStrokes(result === 'pass' ? strokes : swapStrokes(strokes, 1), 'quiz-square');
-  pressButton(/Check/);
+  await pressControl(/Check/);
   await advanceTime(500);
 }
 
 async function finishQuiz(firstResult, secondResult, overrides?) {
   const app = await openQuiz(TWO_FLOWERS, overrides);
   await checkAnswer('寸', firstResult);
-  pressButton(/Next question/);
+  await pressControl(/Next question/);
   await checkAnswer('干', secondResult);
-  pressButton(/See results/);
+  await pressControl(/See results/);
   return app;
 }
 
@@ -79,7 +75,7 @@ test('keeps an answer as a Step 3 attempt when the quiz is closed midway', async
   const { storage } = await openQuiz(TWO_FLOWERS);
   await checkAnswer('寸', 'pass');
 
-  pressButton(/Close/);
+  await pressControl(/Close/);
 
   const { loadAttempts } = await loadStoredState(storage);
   expect(await loadAttempts('寸', 3)).toMatchObject([{ result: 'pass' }]);
@@ -98,9 +94,9 @@ test('celebrates a pass that completes the three steps, then continues', async (
   await openQuiz({ 寸: [{ step: 1 }, { step: 2 }, ...DIFFICULT_CHECKS], 干: FLOWER_CHECKS });
   await checkAnswer('寸', 'pass');
 
-  pressButton(/Get the flower/);
+  await pressControl(/Get the flower/);
   expect(screen.getByText('「寸」をおぼえたよ')).toBeOnTheScreen();
-  pressButton(/Next question/);
+  await pressControl(/Next question/);
 
   expect(screen.getByRole('img', { name: /Question 2 of 2/ })).toBeOnTheScreen();
 });
@@ -117,7 +113,7 @@ test('opens the practice of a missed kanji from the result sheet', async () => {
   const app = await finishQuiz('fail', 'pass', {});
   await advanceTime(500);
 
-  pressButton(/^寸 まちがい/);
+  await pressControl(/^寸 まちがい/);
 
   expect(app.getPathname()).toBe('/practice');
   expect(screen.getByRole('heading', { name: /寸/ })).toBeOnTheScreen();
@@ -126,7 +122,7 @@ test('opens the practice of a missed kanji from the result sheet', async () => {
 test('stays on the result sheet after a double tap on See results', async () => {
   const app = await finishQuiz('pass', 'pass');
 
-  pressButton(/Back to List/);
+  await pressControl(/Back to List/);
 
   expect(app.getPathname()).toBe('/quiz');
 });
@@ -135,7 +131,7 @@ test('starts a new quiz from the result sheet', async () => {
   await finishQuiz('pass', 'pass');
   await advanceTime(500);
 
-  pressButton(/New quiz/);
+  await pressControl(/New quiz/);
 
   expect(screen.getByRole('img', { name: /Question 1 of 2/ })).toBeOnTheScreen();
 });

@@ -3,14 +3,14 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { ReplayedStroke } from '../../components/panels/report/ReplayedStroke';
 import { palettes } from '../../constants/theme';
-import { createStorageEntries } from '../../dev/storage/createStorageEntries';
-import { createMemoryStorage } from '../../dev/storage/memoryStorage';
 import { ALL_KANJI } from '../../lib/kanji/kanjiData';
 import { createAppStore } from '../../lib/store/createAppStore';
+import { advanceTime } from '../support/advanceTime';
 import { createProgress, DIFFICULT_CHECKS } from '../support/createProgress';
+import { createUserStorage } from '../support/createUserStorage';
 import { EMPTY_TABS } from '../support/emptyTabs';
+import { pressControl } from '../support/pressControl';
 import { renderApp } from '../support/renderApp';
-import { advanceTime } from '../support/writeStrokes';
 
 /** Three strokes of 400 ms each, 400 ms apart. */
 const STROKES = [0, 1, 2].map((index) => [
@@ -29,8 +29,7 @@ const THREE_FAILS = [WRONG_ORDER, WRONG_ORDER, WRONG_ENDING];
 
 /** Returns the storage that an earlier run of the app left after these attempts. */
 async function storeAttempts(attempts) {
-  const settings = { hasSeenHowToWrite: true };
-  const storage = createMemoryStorage(createStorageEntries({ settings }));
+  const storage = createUserStorage();
   const { hydrateStore, recordAttempt, loadAttempts } = createAppStore(storage).getState();
   await hydrateStore();
   attempts.forEach((attempt) => recordAttempt(attempt));
@@ -43,7 +42,7 @@ async function openReport(initialUrl, attempts, overrides = EMPTY_TABS) {
   return renderApp({ initialUrl, overrides, storage: await storeAttempts(attempts) });
 }
 
-async function pressButton(name) {
+async function findAndPressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
@@ -57,7 +56,7 @@ describe('overview', () => {
   test('shows the empty state before any check', async () => {
     await openReport('/settings', []);
 
-    await pressButton(/Progress report/);
+    await findAndPressButton(/Progress report/);
 
     expect(screen.getByText('No attempts yet')).toBeOnTheScreen();
   });
@@ -89,23 +88,23 @@ describe('overview', () => {
     const { storage } = await openReport('/settings', THREE_FAILS);
     storage.injectFault('getItem', 'throw');
 
-    await pressButton(/Progress report/);
+    await findAndPressButton(/Progress report/);
 
     expect(await screen.findByRole('button', { name: /^寸 .*Couldn't read/ })).toBeOnTheScreen();
   });
 
   test('opens a practised kanji that is not difficult', async () => {
     await openReport('/report', [...THREE_FAILS, { ...PASS, kanjiId: '干' }]);
-    fireEvent.press(screen.getByRole('radio', { name: /Practised/ }));
+    await pressControl(/Practised/, 'radio');
 
-    await pressButton(/^干/);
+    await findAndPressButton(/^干/);
 
     expect(await screen.findByRole('heading', { name: '「干」の記録' })).toBeOnTheScreen();
   });
 
   test('reads the attempts of rendered kanji only when all 191 are difficult', async () => {
     const checks = Object.fromEntries(ALL_KANJI.map(({ id }) => [id, DIFFICULT_CHECKS]));
-    const storage = createMemoryStorage(createStorageEntries({ progress: createProgress(checks) }));
+    const storage = createUserStorage(createProgress(checks));
     await renderApp({ initialUrl: '/report', storage, overrides: EMPTY_TABS });
 
     await advanceTime(500);
@@ -153,7 +152,7 @@ describe('attempts of a kanji', () => {
     await screen.findByText('Replay');
     await advanceTime(900);
 
-    await pressButton(/Replay/);
+    await findAndPressButton(/Replay/);
 
     const finishedCounts = [];
     for (const intervalMs of [500, 400, 800, 800]) {
@@ -166,7 +165,7 @@ describe('attempts of a kanji', () => {
   test('shows the attempt of a pressed thumbnail', async () => {
     await openReport('/report/寸', [PASS, WRONG_ORDER]);
 
-    await pressButton(/ステップ1 記録1/);
+    await findAndPressButton(/ステップ1 記録1/);
 
     expect(screen.getByText('3画とも正しく書けています')).toBeOnTheScreen();
   });
@@ -175,7 +174,7 @@ describe('attempts of a kanji', () => {
     const { storage } = await openReport('/report', [PASS]);
     storage.injectFault('getItem', 'hang');
 
-    await pressButton(/^寸/);
+    await findAndPressButton(/^寸/);
     await advanceTime(1000);
 
     expect(screen.getByLabelText(/Loading/)).toBeOnTheScreen();
@@ -184,11 +183,11 @@ describe('attempts of a kanji', () => {
   test('retries a failed read', async () => {
     const { storage } = await openReport('/report', [PASS]);
     storage.injectFault('getItem', 'throw');
-    await pressButton(/^寸/);
+    await findAndPressButton(/^寸/);
     await screen.findByText("Couldn't read the attempts");
     storage.clearFaults();
 
-    await pressButton(/Retry/);
+    await findAndPressButton(/Retry/);
 
     expect(await screen.findByText('Replay')).toBeOnTheScreen();
   });
@@ -202,7 +201,7 @@ describe('attempts of a kanji', () => {
   test('opens Practice on the first unpassed step', async () => {
     const app = await openReport('/report/寸', [PASS, { ...WRONG_ORDER, kanjiId: '干' }], {});
 
-    await pressButton(/Practise/);
+    await findAndPressButton(/Practise/);
 
     expect(app.getPathname()).toBe('/practice');
     expect(screen.getByRole('radio', { name: /Step 2/ })).toBeChecked();

@@ -1,29 +1,28 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { Modal } from 'react-native';
 import { getAnimatedStyle, ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 
 import { SettingsPanel } from '../../components/panels/settings/SettingsPanel';
 import { createDemoStorage } from '../../dev/demo/createDemoStorage';
 import { createMemoryStorage } from '../../dev/storage/memoryStorage';
+import { advanceTime } from '../support/advanceTime';
+import { EMPTY_TABS } from '../support/emptyTabs';
+import { pressControl } from '../support/pressControl';
 import { renderApp } from '../support/renderApp';
 
 function renderSettings(storage = createDemoStorage('in-progress'), overrides = {}) {
   return renderApp({
     initialUrl: '/settings',
     storage,
-    overrides: { '(tabs)/index': () => null, '(tabs)/practice': () => null, ...overrides },
+    overrides: { ...EMPTY_TABS, ...overrides },
   });
-}
-
-function pressControl(role: 'button' | 'radio' | 'switch', name: RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
 }
 
 const getHoldButton = () => screen.getByRole('button', { name: /Hold for 3 seconds/ });
 
 async function holdResetButton(durationMs: number) {
   fireEvent(getHoldButton(), 'pressIn');
-  await act(async () => jest.advanceTimersByTime(durationMs));
+  await advanceTime(durationMs);
 }
 
 describe('settings', () => {
@@ -42,7 +41,7 @@ describe('settings', () => {
     ['radio', /Left/, true],
   ] as const)('keep a change of the %s %s after a restart', async (role, name, checked) => {
     const app = await renderSettings();
-    await act(async () => pressControl(role, name));
+    await pressControl(name, role);
     app.unmount();
 
     await renderSettings(app.storage);
@@ -54,7 +53,7 @@ describe('settings', () => {
 describe('reset', () => {
   async function openResetDialog(overrides = {}) {
     const app = await renderSettings(createDemoStorage('in-progress'), overrides);
-    pressControl('button', /Reset all progress/);
+    await pressControl(/Reset all progress/);
     return app;
   }
 
@@ -88,7 +87,7 @@ describe('reset', () => {
     await holdResetButton(2900);
 
     fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
-    await act(async () => jest.advanceTimersByTime(1000));
+    await advanceTime(1000);
 
     expect(screen.queryByText('Reset all progress?')).toBeNull();
     expect(await app.storage.getAllKeys()).toContain('progress');
@@ -135,7 +134,7 @@ describe('reset', () => {
 describe('About', () => {
   async function openAbout() {
     await renderSettings();
-    pressControl('button', /About and licences/);
+    await pressControl(/About and licences/);
   }
 
   test('shows the version and the no-data promise', async () => {
@@ -148,16 +147,16 @@ describe('About', () => {
   test('opens the licence of a credited work', async () => {
     await openAbout();
 
-    pressControl('button', /KanjiVG/);
+    await pressControl(/KanjiVG/);
 
-    expect(screen.getByText(/Attribution-ShareAlike 3\.0/)).toBeOnTheScreen();
+    expect(screen.getByText('Attribution-ShareAlike 3.0 Unported')).toBeOnTheScreen();
   });
 
   test('opens the licence of a library with a scoped name', async () => {
     await openAbout();
-    pressControl('button', /Open-source libraries/);
+    await pressControl(/Open-source libraries/);
 
-    pressControl('button', /@babel\/runtime/);
+    await pressControl(/@babel\/runtime/);
 
     expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { pressControl } from '../support/pressControl';
 import { renderApp } from '../support/renderApp';
 
 function getSelectedTab() {
@@ -16,7 +17,7 @@ test('starts on List', async () => {
 test('opens a tab when it is pressed', async () => {
   const app = await renderApp();
 
-  fireEvent.press(screen.getByRole('tab', { name: /Settings/ }));
+  await pressControl(/Settings/, 'tab');
 
   expect(app.getPathname()).toBe('/settings');
 });

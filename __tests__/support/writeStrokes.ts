@@ -6,6 +6,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { GRID_SIZE } from '../../constants/grid';
 import type { Point } from '../../types/geometry';
 import type { InkStroke } from '../../types/ink';
+import { advanceTime } from './advanceTime';
 
 /** Values of gesture-handler's `TouchEventType`, which it does not export. */
 const TOUCH_EVENT_TYPES = { down: 1, move: 2, up: 3, cancel: 4 };
@@ -28,11 +29,6 @@ export function createTouchEmitter(testID = 'writing-square') {
       });
     },
   };
-}
-
-/** Advances the fake timers, and renders what they and the worklets have scheduled. */
-export async function advanceTime(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Writes strokes with their own timing into the square that has `testID`. */
