@@ -1,4 +1,4 @@
-import { useMemo, useReducer, useState } from 'react';
+import { useMemo, useReducer } from 'react';
 
 import { gradeAttempt } from '../lib/grading/gradeAttempt';
 import {
@@ -12,6 +12,7 @@ import type { Kanji } from '../types/kanji';
 import type { Step } from '../types/practice';
 import { useAppContext } from './AppProvider';
 import { useAppStore } from './useAppStore';
+import { useChangeDuringRender } from './useChangeDuringRender';
 
 interface WritingActions {
   startStroke: () => void;
@@ -38,16 +39,10 @@ interface WritingSessionOptions {
   isVerdictFinal?: boolean;
 }
 
-/** Calls `onChange` during the render in which `value` changes, so that no stale frame commits. */
-function useChangeDuringRender<Value>(value: Value, onChange: () => void): void {
-  const [previousValue, setPreviousValue] = useState(value);
-  if (value !== previousValue) {
-    setPreviousValue(value);
-    onChange();
-  }
-}
+/** A touch that began before Check can still report its stroke after the square is locked. */
+const LOCKED_ACTIONS: Partial<WritingActions> = { startStroke: () => {}, addStroke: () => {} };
 
-/** The ink and verdict of one square. They reset when `kanji` or `step` changes. */
+/** The ink and verdict of one square. Another `kanji` or `step`, or a progress reset, clears them. */
 export function useWritingSession(
   kanji: Kanji,
   step: Step,
@@ -55,14 +50,11 @@ export function useWritingSession(
 ): WritingSession {
   const { store, playHaptic } = useAppContext();
   const settings = useAppStore((state) => state.settings);
-  const hasProgress = useAppStore((state) => Object.keys(state.progress).length > 0);
+  const resetCount = useAppStore((state) => state.resetCount);
   const [state, dispatch] = useReducer(reduceWritingState, INITIAL_WRITING_STATE);
 
-  useChangeDuringRender(`${kanji.id}:${step}`, () => dispatch({ type: 'reset' }));
+  useChangeDuringRender(`${kanji.id}:${step}:${resetCount}`, () => dispatch({ type: 'reset' }));
   useChangeDuringRender(settings, () => dispatch({ type: 'dismissVerdict' }));
-  useChangeDuringRender(hasProgress, () => {
-    if (!hasProgress) dispatch({ type: 'reset' });
-  });
 
   const actions = useMemo<WritingActions>(
     () => ({
@@ -81,8 +73,7 @@ export function useWritingSession(
   function checkInk(): Verdict {
     const { strokes } = state;
     const verdict = gradeAttempt({ kanji, strokes, step, settings });
-    const errors = verdict.errors.map(({ strokeIndex, kind }) => ({ strokeIndex, kind }));
-    const { result } = verdict;
+    const { result, errors } = verdict;
     store.getState().recordAttempt({ kanjiId: kanji.id, step, strokes, result, errors });
     dispatch({ type: 'showVerdict', verdict });
     playHaptic(result);
@@ -90,7 +81,5 @@ export function useWritingSession(
   }
 
   const isLocked = isVerdictFinal && state.verdict !== null;
-  // A stroke can begin before Check and end after it.
-  const addStroke = isLocked ? () => {} : actions.addStroke;
-  return { ...state, ...actions, kanji, step, isLocked, addStroke, checkInk };
+  return { ...state, ...actions, ...(isLocked && LOCKED_ACTIONS), kanji, step, isLocked, checkInk };
 }

@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
+import { State } from 'react-native-gesture-handler';
 
 import { swapStrokes } from '../../dev/handwriting/injectMistakes';
 import { traceKanji } from '../../dev/handwriting/traceKanji';
@@ -10,7 +11,7 @@ import { createUserStorage } from '../support/createUserStorage';
 import { EMPTY_TABS } from '../support/emptyTabs';
 import { pressControl } from '../support/pressControl';
 import { renderApp } from '../support/renderApp';
-import { writeStrokes } from '../support/writeStrokes';
+import { createTouchEmitter, writeStrokes } from '../support/writeStrokes';
 
 const TWO_FLOWERS = { 寸: FLOWER_CHECKS, 干: FLOWER_CHECKS };
 
@@ -69,6 +70,22 @@ test('allows no correction after Check', async () => {
   expect(screen.getByRole('img', { name: /Fail/ })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Undo stroke/ })).toBeDisabled();
   expect(screen.getByRole('button', { name: /Clear/ })).toBeDisabled();
+});
+
+test('keeps the verdict when a touch from before Check becomes a stroke after it', async () => {
+  await openQuiz(TWO_FLOWERS);
+  await writeStrokes(traceKanji(getKanji('寸')).slice(0, 1), 'quiz-square');
+  const { emitState, emitTouch } = createTouchEmitter('quiz-square');
+  await act(async () => {
+    emitState(State.UNDETERMINED, State.BEGAN);
+    emitTouch('down', { x: 20, y: 40 });
+  });
+  await pressControl(/Check/);
+
+  await act(async () => emitTouch('move', { x: 40, y: 40 }));
+  await advanceTime(16);
+
+  expect(screen.getByRole('img', { name: /Fail/ })).toBeOnTheScreen();
 });
 
 test('keeps an answer as a Step 3 attempt when the quiz is closed midway', async () => {

@@ -19,6 +19,8 @@ export interface AppState {
   newFlowerKanjiId: string | null;
   /** Disables swiping between tabs. */
   isPagerLocked: boolean;
+  /** Resets since launch. A screen discards its own state when this changes. */
+  resetCount: number;
 
   /** Reads settings and progress. Never rejects. */
   hydrateStore(): Promise<void>;

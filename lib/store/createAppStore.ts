@@ -30,6 +30,7 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
       practiceView: 1,
       newFlowerKanjiId: null,
       isPagerLocked: false,
+      resetCount: 0,
 
       hydrateStore() {
         // A second read, after a remount, would replace progress that is not saved yet.
@@ -81,7 +82,8 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
         } catch {
           return false;
         }
-        set({ newFlowerKanjiId: null, ...getInitialSelection(get()) });
+        const resetCount = get().resetCount + 1;
+        set({ resetCount, newFlowerKanjiId: null, ...getInitialSelection(get()) });
         return true;
       },
 

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useAppStore } from '../../../hooks/useAppStore';
+import { useChangeDuringRender } from '../../../hooks/useChangeDuringRender';
 import { filterKanji, type KanjiFilter } from '../../../lib/kanji/filterKanji';
 import { searchKanji } from '../../../lib/kanji/searchKanji';
 import { sortKanji } from '../../../lib/kanji/sortKanji';
@@ -19,12 +20,13 @@ export interface ListCriteria {
   changeFilter: (filter: KanjiFilter) => void;
 }
 
-/** The query and the filter last while the app runs, and are never stored. */
+/** The query and the filter last until a progress reset, and are never stored. */
 export function useListCriteria(): ListCriteria {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<KanjiFilter>('all');
   const sortMode = useAppStore((state) => state.settings.sortMode);
   const clearNewFlower = useAppStore((state) => state.clearNewFlower);
+  const resetCount = useAppStore((state) => state.resetCount);
   const matches = useMemo(() => sortKanji(searchKanji(query), sortMode), [query, sortMode]);
   const visibleKanji = useAppStore(
     useShallow((state) => filterKanji(matches, filter, state.progress)),
@@ -33,6 +35,11 @@ export function useListCriteria(): ListCriteria {
     ({ newFlowerKanjiId }) =>
       newFlowerKanjiId !== null && !visibleKanji.some((kanji) => kanji.id === newFlowerKanjiId),
   );
+
+  useChangeDuringRender(resetCount, () => {
+    setQuery('');
+    setFilter('all');
+  });
 
   // A new flower is always shown. The filter goes first, so that a homework query can remain.
   if (isNewFlowerHidden) {
