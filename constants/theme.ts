@@ -38,7 +38,6 @@ export const palettes = {
   amber: { accent: '#975800', tint: '#FDF1DC' },
   pass: { accent: '#137843', tint: '#E3F4EA' },
   fail: { accent: '#C9271B', tint: '#FDECEA' },
-  neutral: { accent: colors.text, tint: colors.surfaceInset },
 } as const satisfies Record<string, Palette>;
 
 /** Indexed by `PracticeView`. */

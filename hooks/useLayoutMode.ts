@@ -2,24 +2,10 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../constants/theme';
+import type { LayoutMode } from '../types/layout';
 
 const NARROW_WIDTH = 600;
 const SHORT_HEIGHT = 700;
-
-export interface LayoutMode {
-  /** Width of the safe area, in points. */
-  width: number;
-  /** Height of the safe area, top bar included, in points. */
-  height: number;
-  isLandscape: boolean;
-  /** A phone in portrait, or split view. */
-  isNarrow: boolean;
-  /** A small phone, a phone in landscape, or a 7-inch tablet in landscape. */
-  isShort: boolean;
-  topBarHeight: number;
-  /** Horizontal margin of a screen's content. */
-  screenPadding: number;
-}
 
 export function useLayoutMode(): LayoutMode {
   const windowSize = useWindowDimensions();

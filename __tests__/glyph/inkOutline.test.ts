@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { traceStroke } from '../../dev/handwriting/traceKanji';
 import { getBoundingBox, resamplePolyline } from '../../lib/geometry/polyline';
 import { getInkOutline, INK_WIDTH } from '../../lib/ink/inkOutline';
-import { isPointFilled } from './glyphHelpers';
+import { isPointFilled } from './isPointFilled';
 
 const BAR_POINTS = resamplePolyline(
   [

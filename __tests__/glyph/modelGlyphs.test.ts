@@ -1,5 +1,6 @@
 import { GRID_SIZE } from '../../constants/grid';
 import { traceKanji } from '../../dev/handwriting/traceKanji';
+import { getNearestDistance } from '../../lib/geometry/pointDistance';
 import { getDistance, getTurnAngle, resamplePolyline } from '../../lib/geometry/polyline';
 import { gradeAttempt } from '../../lib/grading/gradeAttempt';
 import { getArrows, NUMBER_RADIUS } from '../../lib/ink/annotations';
@@ -7,7 +8,7 @@ import { getNibOutline } from '../../lib/ink/nibOutline';
 import { ALL_KANJI } from '../../lib/kanji/kanjiData';
 import { getNumberAnchors } from '../../scripts/data/strokes/numberCost';
 import { sampleModelStroke } from '../../scripts/sheets/sampleModelStroke';
-import { getNearestDistance, isPointFilled } from './glyphHelpers';
+import { isPointFilled } from './isPointFilled';
 
 function drawGlyph({ id, strokes }) {
   const sampled = strokes.map((stroke) => ({ ...stroke, centreLine: sampleModelStroke(stroke) }));

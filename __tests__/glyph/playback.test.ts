@@ -4,7 +4,7 @@ import { getNibOutline, getPartialNibOutline } from '../../lib/ink/nibOutline';
 import { getPlaybackTimeline, getWrittenFraction } from '../../lib/ink/playbackTimeline';
 import { getKanji } from '../../lib/kanji/kanjiData';
 import { sampleModelStroke } from '../../scripts/sheets/sampleModelStroke';
-import { isPointFilled } from './glyphHelpers';
+import { isPointFilled } from './isPointFilled';
 
 const { strokes } = getKanji('我');
 const { timings, durationMs } = getPlaybackTimeline(strokes, false);

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
 import { EXAMPLE_KANJI_IDS } from '../../components/panels/howToWrite/exampleKanji';
-import { getTrialLayout } from '../../components/panels/howToWrite/trialLayout';
 import { traceStroke } from '../../dev/handwriting/traceKanji';
 import { classifyEnding } from '../../lib/grading/classifyEnding';
 import { getKanji } from '../../lib/kanji/kanjiData';
+import { getTrialLayout } from '../../lib/layout/trialLayout';
 
 /** The space for the cards, from a small phone in either orientation to a large tablet. */
 const area = fc.oneof(

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { MIN_TARGET_SIZE } from '../../constants/theme';
-import { getStripLayout } from '../../lib/ink/stripLayout';
 import { getKnowledgeLayout } from '../../lib/layout/knowledgeLayout';
+import { getStripLayout } from '../../lib/layout/stripLayout';
 import { getWritingLayout } from '../../lib/layout/writingLayout';
 
 const stripConstraints = fc.record({

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
 import { buildSectionItems } from '../../components/panels/list/gridItems';
-import { getListLayout } from '../../components/panels/list/listLayout';
 import { ALL_KANJI } from '../../lib/kanji/kanjiData';
 import { sortKanji } from '../../lib/kanji/sortKanji';
+import { getListLayout } from '../../lib/layout/listLayout';
 import type { Kanji } from '../../types/kanji';
 import { SORT_MODES, type SortMode } from '../../types/settings';
 

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
 import { MIN_TARGET_SIZE } from '../../constants/theme';
-import { getStripLayout } from '../../lib/ink/stripLayout';
 import { ALL_KANJI } from '../../lib/kanji/kanjiData';
 import { fitStrokeStrip } from '../../lib/layout/coachingLayout';
 import { fitFuriganaFontSize } from '../../lib/layout/fitFuriganaFontSize';
 import { doRectsOverlap } from '../../lib/layout/rect';
+import { getStripLayout } from '../../lib/layout/stripLayout';
 import { getWritingLayout, type WritingLayoutInput } from '../../lib/layout/writingLayout';
 import { WRITING_HANDS } from '../../types/settings';
 

@@ -1,26 +1,14 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import Animated, {
-  Easing,
-  ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { colors, durationsMs, palettes, radii, spacing } from '../../constants/theme';
 import type { Label } from '../../types/label';
 import { CaptionedLabel, formatLabel } from './CaptionedLabel';
+import { getRealTimeConfig } from './getRealTimeConfig';
 
 const HOLD_DURATION_MS = 3000;
 export const HOLD_BUTTON_HEIGHT = 60;
-
-/** The fill reports the remaining time, so reduced motion must not skip it. */
-const FILL_TIMING = {
-  duration: HOLD_DURATION_MS,
-  easing: Easing.linear,
-  reduceMotion: ReduceMotion.Never,
-};
 
 interface HoldButtonProps {
   label: Label;
@@ -51,7 +39,7 @@ export function HoldButton({
 
   useEffect(() => {
     if (!isHeld) return;
-    fillFraction.set(withTiming(1, FILL_TIMING));
+    fillFraction.set(withTiming(1, getRealTimeConfig(HOLD_DURATION_MS)));
     const timeout = setTimeout(() => completeHold(), HOLD_DURATION_MS);
     return () => {
       clearTimeout(timeout);

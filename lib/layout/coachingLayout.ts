@@ -1,6 +1,6 @@
 import { spacing, textSizes } from '../../constants/theme';
-import { getStripLayout, STRIP_LABEL_HEIGHT, type StripConstraints } from '../ink/stripLayout';
 import type { Size } from './rect';
+import { getStripLayout, STRIP_LABEL_HEIGHT, type StripConstraints } from './stripLayout';
 
 /** A card holds a title, the banner, a note and a reference row. Lengths are in points. */
 export interface CoachingLayout {

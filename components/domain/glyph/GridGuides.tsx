@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { GRID_SIZE } from '../../../constants/grid';
 import { colors } from '../../../constants/theme';
 
-const CROSS_PATH = `M${GRID_SIZE / 2} 0V${GRID_SIZE}M0 ${GRID_SIZE / 2}H${GRID_SIZE}`;
+export const CROSS_PATH = `M${GRID_SIZE / 2} 0V${GRID_SIZE}M0 ${GRID_SIZE / 2}H${GRID_SIZE}`;
 /** With 4n + 1 intervals, a dash lies at each edge and at the centre. */
 const DASH_LENGTH = GRID_SIZE / 65;
 

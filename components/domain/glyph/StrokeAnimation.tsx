@@ -1,16 +1,11 @@
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import {
-  Easing,
-  ReduceMotion,
-  useAnimatedReaction,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { getPlaybackTimeline } from '../../../lib/ink/playbackTimeline';
 import type { AffineTransform } from '../../../types/geometry';
 import type { Stroke } from '../../../types/stroke';
+import { getRealTimeConfig } from '../../ui/getRealTimeConfig';
 import { AnimatedStroke } from './AnimatedStroke';
 import { TransformGroup } from './TransformGroup';
 
@@ -63,14 +58,8 @@ export function StrokeAnimation({
 
   useEffect(() => {
     const notifyFinish = (): void => callbacks.current.onFinish?.();
-    // Order and direction are the content here, so playback ignores the reduced-motion setting.
-    const config = {
-      duration: durationMs,
-      easing: Easing.linear,
-      reduceMotion: ReduceMotion.Never,
-    };
     elapsedMs.set(
-      withTiming(durationMs, config, (isFinished) => {
+      withTiming(durationMs, getRealTimeConfig(durationMs), (isFinished) => {
         if (isFinished) scheduleOnRN(notifyFinish);
       }),
     );

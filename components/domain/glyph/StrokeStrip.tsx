@@ -10,7 +10,7 @@ import {
   STRIP_LABEL_HEIGHT,
   type StripConstraints,
   type StripLayout,
-} from '../../../lib/ink/stripLayout';
+} from '../../../lib/layout/stripLayout';
 import type { Stroke } from '../../../types/stroke';
 import { AppText } from '../../ui/AppText';
 import { PressableSurface } from '../../ui/PressableSurface';

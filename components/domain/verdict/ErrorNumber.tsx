@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, palettes, radii } from '../../../constants/theme';
 import type { StrokeError } from '../../../types/grading';
-import { AppText } from '../../ui/AppText';
+import { DiscNumber } from '../../ui/DiscNumber';
 import { Icon } from '../../ui/Icon';
 
 interface ErrorNumberProps {
@@ -23,14 +23,9 @@ export function ErrorNumber({ error, size = 28 }: ErrorNumberProps): ReactElemen
       {error.kind === 'tooSmall' ? (
         <Icon name="expand" size={symbolSize} color={colors.textOnAccent} />
       ) : (
-        <AppText
-          font="bold"
-          color={colors.textOnAccent}
-          allowFontScaling={false}
-          style={[styles.digits, { fontSize: symbolSize }]}
-        >
+        <DiscNumber color={colors.textOnAccent} style={{ fontSize: symbolSize }}>
           {error.strokeIndex}
-        </AppText>
+        </DiscNumber>
       )}
     </View>
   );
@@ -43,6 +38,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: palettes.fail.accent,
   },
-  // Digits sit below the middle of this font's line box.
-  digits: { marginBottom: 2 },
 });

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { verdictStrings } from '../../../constants/strings/practice';
-import { colors, palettes, spacing } from '../../../constants/theme';
+import { colors, spacing } from '../../../constants/theme';
 import type { WritingSession } from '../../../hooks/useWritingSession';
 import type { Size } from '../../../lib/layout/rect';
 import { FittedText } from '../../ui/FittedText';
-import { getInkPath } from '../glyph/glyphPaths';
-import { GlyphThumbnail, ThumbnailModel, ThumbnailStroke } from '../writing/GlyphThumbnail';
+import { GlyphThumbnail, ThumbnailInk, ThumbnailModel } from '../glyph/GlyphThumbnail';
 
 /** `width` and `height` are the space that the pair must fit, in points. */
 interface GlyphComparisonProps extends Size {
@@ -23,17 +22,7 @@ export function GlyphComparison({ session, width, height }: GlyphComparisonProps
   const hasCaptions = height >= MIN_HEIGHT_WITH_CAPTIONS;
   const gap = hasCaptions ? spacing.md : spacing.xs;
   const size = Math.floor(Math.min((width - gap) / 2, height - (hasCaptions ? CAPTION_HEIGHT : 0)));
-  const isWrong = (index: number): boolean =>
-    verdict?.errors.some(({ kind, strokeIndex }) => kind !== 'missing' && strokeIndex === index) ??
-    false;
-
-  const ink = strokes.map((stroke, index) => (
-    <ThumbnailStroke
-      key={index}
-      outline={getInkPath(stroke)}
-      color={isWrong(index + 1) ? palettes.fail.accent : colors.ink}
-    />
-  ));
+  const ink = <ThumbnailInk strokes={strokes} errors={verdict?.errors} />;
   const model = <ThumbnailModel strokes={kanji.strokes} color={colors.text} />;
 
   return (

@@ -5,8 +5,8 @@ import { scheduleOnUI } from 'react-native-worklets';
 
 import { colors } from '../../../constants/theme';
 import type { StrokeCapture } from '../../../hooks/useStrokeCapture';
-import { INK_WIDTH } from '../../../lib/ink/inkOutline';
 import { getLiveSamples } from '../../../lib/ink/strokeCapture';
+import { INK_LINE_PAINT } from '../glyph/InkGlyph';
 
 interface InkHandoffProps extends Pick<StrokeCapture, 'pendingStrokes'> {
   /** Touch-down time of the newest stroke that React has received. */
@@ -27,16 +27,7 @@ export function LiveInk({
     return builder.build();
   });
 
-  return (
-    <Path
-      path={path}
-      style="stroke"
-      strokeWidth={INK_WIDTH}
-      strokeCap="round"
-      strokeJoin="round"
-      color={colors.ink}
-    />
-  );
+  return <Path path={path} {...INK_LINE_PAINT} color={colors.ink} />;
 }
 
 /**

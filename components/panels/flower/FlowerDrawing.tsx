@@ -11,7 +11,7 @@ import {
 import type { InkStroke } from '../../../types/ink';
 import { InkGlyph } from '../../domain/glyph/InkGlyph';
 import { TransformGroup } from '../../domain/glyph/TransformGroup';
-import { fitInkToFlower } from './fitInkToFlower';
+import { fitInkToFlower, FLOWER_CENTRE } from './fitInkToFlower';
 import { FILL_PHASE, getPhaseFraction, OUTLINE_PHASE, SPIRAL_PHASE } from './flowerTimeline';
 
 interface FlowerDrawingProps {
@@ -21,14 +21,13 @@ interface FlowerDrawingProps {
   elapsedMs: SharedValue<number>;
 }
 
-const PEN = {
+const LINE_PAINT = {
   style: 'stroke',
   strokeWidth: 2.3,
   strokeCap: 'round',
   strokeJoin: 'round',
   color: colors.modelNext,
 } as const;
-const CENTRE = { x: FLOWER_BOX_SIZE / 2, y: FLOWER_BOX_SIZE / 2 };
 /** The spiral fades to this, so that the writing over it stays legible. */
 const FINAL_SPIRAL_OPACITY = 0.35;
 /** The largest growth that stays inside the flower box. */
@@ -47,10 +46,10 @@ export function FlowerDrawing({ strokes, size, elapsedMs }: FlowerDrawingProps):
   return (
     <Canvas style={{ width: size, height: size }}>
       <Group transform={[{ scale: size / FLOWER_BOX_SIZE }]}>
-        <Group origin={CENTRE} transform={transform}>
+        <Group origin={FLOWER_CENTRE} transform={transform}>
           <Path path={FLOWER_PETALS_PATH} color={colors.surface} opacity={fillFraction} />
-          <Path path={FLOWER_SPIRAL_PATH} {...PEN} end={spiralEnd} opacity={spiralOpacity} />
-          <Path path={FLOWER_PETALS_PATH} {...PEN} end={outlineEnd} />
+          <Path path={FLOWER_SPIRAL_PATH} {...LINE_PAINT} end={spiralEnd} opacity={spiralOpacity} />
+          <Path path={FLOWER_PETALS_PATH} {...LINE_PAINT} end={outlineEnd} />
           <TransformGroup transform={fitInkToFlower(strokes)}>
             <InkGlyph strokes={strokes} />
           </TransformGroup>

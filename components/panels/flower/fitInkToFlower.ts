@@ -8,7 +8,7 @@ import type { InkStroke } from '../../../types/ink';
 export const INK_RADIUS = 29.5;
 /** A larger scale would make the strokes of a small character look bloated. */
 const MAX_SCALE = 0.75;
-const FLOWER_CENTRE = { x: FLOWER_BOX_SIZE / 2, y: FLOWER_BOX_SIZE / 2 };
+export const FLOWER_CENTRE = { x: FLOWER_BOX_SIZE / 2, y: FLOWER_BOX_SIZE / 2 };
 
 /** Returns the transform from the 109 box that centres `strokes` inside the petals. */
 export function fitInkToFlower(strokes: readonly InkStroke[]): AffineTransform {

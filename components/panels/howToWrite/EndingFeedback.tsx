@@ -11,10 +11,10 @@ import {
   spacing,
   textSizes,
 } from '../../../constants/theme';
+import type { TrialLayout } from '../../../lib/layout/trialLayout';
 import type { Ending } from '../../../types/stroke';
 import { FittedText } from '../../ui/FittedText';
 import { Icon, type IconName } from '../../ui/Icon';
-import type { TrialLayout } from './trialLayout';
 
 interface EndingFeedbackProps {
   expectedEnding: Ending;

@@ -8,6 +8,7 @@ import { useAppContext } from '../../../hooks/AppProvider';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { classifyEnding } from '../../../lib/grading/classifyEnding';
 import { getKanji } from '../../../lib/kanji/kanjiData';
+import type { TrialLayout } from '../../../lib/layout/trialLayout';
 import type { InkStroke } from '../../../types/ink';
 import type { Ending } from '../../../types/stroke';
 import { ModelGlyph } from '../../domain/glyph/ModelGlyph';
@@ -19,7 +20,6 @@ import { CaptionedLabel, formatLabel } from '../../ui/CaptionedLabel';
 import { Card } from '../../ui/Card';
 import { EndingFeedback, getFeedback } from './EndingFeedback';
 import { EXAMPLE_KANJI_IDS } from './exampleKanji';
-import type { TrialLayout } from './trialLayout';
 
 interface EndingTrialProps {
   ending: Ending;

@@ -8,12 +8,12 @@ import { MIN_TARGET_SIZE, palettes, spacing } from '../../../constants/theme';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { useLayoutMode } from '../../../hooks/useLayoutMode';
 import type { Size } from '../../../lib/layout/rect';
+import { getTrialLayout } from '../../../lib/layout/trialLayout';
 import type { Ending } from '../../../types/stroke';
 import { Button } from '../../ui/Button';
 import { CaptionedLabel } from '../../ui/CaptionedLabel';
 import { StackScreen } from '../../ui/StackScreen';
 import { EndingTrial } from './EndingTrial';
-import { getTrialLayout } from './trialLayout';
 
 const ENDINGS: Ending[] = ['stop', 'hook', 'sweep'];
 /** A shorter screen has its button in the top bar. In points. */

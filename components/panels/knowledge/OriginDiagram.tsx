@@ -6,7 +6,7 @@ import { colors, palettes, spacing } from '../../../constants/theme';
 import type { Kanji, KanjiComponent } from '../../../types/kanji';
 import type { Stroke } from '../../../types/stroke';
 import { getModelPath } from '../../domain/glyph/glyphPaths';
-import { GlyphThumbnail, ThumbnailStroke } from '../../domain/writing/GlyphThumbnail';
+import { GlyphThumbnail, ThumbnailStroke } from '../../domain/glyph/GlyphThumbnail';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 

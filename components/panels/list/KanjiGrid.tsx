@@ -3,11 +3,11 @@ import { type ReactElement, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../constants/theme';
+import type { GridLayout } from '../../../lib/layout/listLayout';
 import { FLOWER_OVERHANG } from '../../domain/KanjiTile';
 import { HintLine } from '../../ui/HintLine';
 import { CompletionCard } from './CompletionCard';
 import type { GridItem } from './gridItems';
-import type { GridLayout } from './listLayout';
 import { SectionHeader } from './SectionHeader';
 import { SectionIndex } from './SectionIndex';
 import { TileRow } from './TileRow';

@@ -5,13 +5,13 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { useLayoutMode } from '../../../hooks/useLayoutMode';
 import { ALL_KANJI } from '../../../lib/kanji/kanjiData';
 import { isBlankQuery } from '../../../lib/kanji/searchKanji';
+import { getListLayout } from '../../../lib/layout/listLayout';
 import { countFlowers } from '../../../lib/progress/progressRules';
 import { describeOutsideGrade } from './describeOutsideGrade';
 import { buildSearchResultItems, buildSectionItems } from './gridItems';
 import { KanjiGrid } from './KanjiGrid';
 import { ListEmptyState } from './ListEmptyState';
 import { ListHeader } from './ListHeader';
-import { getListLayout } from './listLayout';
 import { useListCriteria } from './useListCriteria';
 
 export function ListPanel(): ReactElement {

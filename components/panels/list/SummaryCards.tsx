@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { listStrings } from '../../../constants/strings/list';
 import { palettes } from '../../../constants/theme';
 import { useAppStore } from '../../../hooks/useAppStore';
+import { useSortedKanji } from '../../../hooks/useSortedKanji';
 import { findNextWithoutFlower } from '../../../lib/kanji/filterKanji';
-import { ALL_KANJI } from '../../../lib/kanji/kanjiData';
-import { sortKanji } from '../../../lib/kanji/sortKanji';
+import type { ListLayout } from '../../../lib/layout/listLayout';
 import { countFlowers, findFirstUnpassedStep } from '../../../lib/progress/progressRules';
 import { ActionCard, type ActionCardSize } from './ActionCard';
 import { FlowerCounter } from './FlowerCounter';
-import type { ListLayout } from './listLayout';
 import { useOpenPractice } from './useOpenPractice';
 
 const CARD_SIZES = { wide: 'large', medium: 'regular', narrow: 'small', side: 'small' } as const;
@@ -53,8 +52,7 @@ export function SummaryCards({ variant, gap }: SummaryCardsProps): ReactElement 
 function ContinueCard(props: { size: ActionCardSize; isStretched: boolean }): ReactElement | null {
   const progress = useAppStore((state) => state.progress);
   const currentKanjiId = useAppStore((state) => state.currentKanjiId);
-  const sortMode = useAppStore((state) => state.settings.sortMode);
-  const sortedKanji = useMemo(() => sortKanji(ALL_KANJI, sortMode), [sortMode]);
+  const sortedKanji = useSortedKanji();
   const openPractice = useOpenPractice();
 
   const kanji = findNextWithoutFlower(sortedKanji, currentKanjiId, progress);

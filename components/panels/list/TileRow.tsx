@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { GridLayout } from '../../../lib/layout/listLayout';
 import { KanjiTile } from '../../domain/KanjiTile';
 import type { RowItem } from './gridItems';
-import type { GridLayout } from './listLayout';
 import { RadicalHeader } from './RadicalHeader';
 import { useOpenPractice } from './useOpenPractice';
 

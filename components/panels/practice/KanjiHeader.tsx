@@ -1,12 +1,10 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { practiceStrings } from '../../../constants/strings/practice';
 import { MIN_TARGET_SIZE, radii, spacing } from '../../../constants/theme';
 import { useAppContext } from '../../../hooks/AppProvider';
-import { useAppStore } from '../../../hooks/useAppStore';
-import { ALL_KANJI } from '../../../lib/kanji/kanjiData';
-import { sortKanji } from '../../../lib/kanji/sortKanji';
+import { useSortedKanji } from '../../../hooks/useSortedKanji';
 import type { Size } from '../../../lib/layout/rect';
 import type { Kanji } from '../../../types/kanji';
 import { WordPrompt } from '../../domain/writing/WordPrompt';
@@ -25,8 +23,7 @@ interface KanjiHeaderProps {
 /** The current kanji between arrows to its neighbours in the sort order. */
 export function KanjiHeader({ kanji, isAnswerHidden, size }: KanjiHeaderProps): ReactElement {
   const { store, playHaptic } = useAppContext();
-  const sortMode = useAppStore((state) => state.settings.sortMode);
-  const sortedKanji = useMemo(() => sortKanji(ALL_KANJI, sortMode), [sortMode]);
+  const sortedKanji = useSortedKanji();
   const index = sortedKanji.indexOf(kanji);
 
   function selectNeighbour(offset: number): void {

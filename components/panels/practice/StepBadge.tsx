@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, practicePalettes, radii } from '../../../constants/theme';
 import { useFontScale } from '../../../hooks/useFontScale';
 import type { PracticeView } from '../../../types/practice';
-import { AppText } from '../../ui/AppText';
+import { DiscNumber } from '../../ui/DiscNumber';
 import { Icon } from '../../ui/Icon';
 
 interface StepBadgeProps {
@@ -26,9 +26,7 @@ export function StepBadge({ view, isPassed, isSelected }: StepBadgeProps): React
       {isPassed || view === 'knowledge' ? (
         <Icon name={isPassed ? 'checkmark-sharp' : 'book'} size={16} color={color} />
       ) : (
-        <AppText font="bold" color={color} allowFontScaling={false} style={styles.digit}>
-          {view}
-        </AppText>
+        <DiscNumber color={color}>{view}</DiscNumber>
       )}
     </View>
   );
@@ -52,7 +50,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.full,
   },
-  // Digits sit below the middle of this font's line box.
-  digit: { marginBottom: 2 },
   corner: { position: 'absolute', top: '54%', left: '50%' },
 });

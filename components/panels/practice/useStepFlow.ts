@@ -6,13 +6,13 @@ import { palettes, practicePalettes } from '../../../constants/theme';
 import { useAppContext } from '../../../hooks/AppProvider';
 import { useAppStore } from '../../../hooks/useAppStore';
 import type { WritingSession } from '../../../hooks/useWritingSession';
-import { isStepPassed } from '../../../lib/progress/progressRules';
 import { getDestinationAfterPass } from '../../../lib/progress/getDestinationAfterPass';
+import { isStepPassed } from '../../../lib/progress/progressRules';
 import type { InkStroke } from '../../../types/ink';
 import { type Step, STEPS } from '../../../types/practice';
 import type { ButtonAction } from '../../domain/writing/WritingButtons';
 
-interface Flower {
+interface PendingFlower {
   kanjiId: string;
   strokes: InkStroke[];
   isVisible: boolean;
@@ -23,7 +23,7 @@ interface StepFlow {
   verdictAction: ButtonAction;
   passMessage: string;
   /** Set from the pass that earns the celebration until the celebration closes. */
-  flower: Flower | null;
+  flower: PendingFlower | null;
   closeFlower: () => void;
 }
 
@@ -36,7 +36,7 @@ export function useStepFlow(session: WritingSession): StepFlow {
   const { store } = useAppContext();
   const progress = useAppStore((state) => state.progress[kanji.id]);
   const [nextStep, setNextStep] = useState<Step>(step);
-  const [flower, setFlower] = useState<Flower | null>(null);
+  const [flower, setFlower] = useState<PendingFlower | null>(null);
 
   useEffect(() => {
     if (!flower || flower.isVisible) return;

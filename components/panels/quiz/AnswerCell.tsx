@@ -5,13 +5,13 @@ import { errorKindLabels } from '../../../constants/strings/errors';
 import { quizStrings } from '../../../constants/strings/quiz';
 import { MIN_TARGET_SIZE, palettes, radii, spacing } from '../../../constants/theme';
 import { fitFuriganaFontSize } from '../../../lib/layout/fitFuriganaFontSize';
+import type { SheetLayout } from '../../../lib/layout/sheetLayout';
 import { FuriganaText } from '../../domain/FuriganaText';
 import { CaptionedLabel, formatLabel } from '../../ui/CaptionedLabel';
 import { FittedText } from '../../ui/FittedText';
 import { Icon } from '../../ui/Icon';
 import { PressableSurface } from '../../ui/PressableSurface';
 import { MarkedCharacter } from './MarkedCharacter';
-import type { SheetLayout } from './sheetLayout';
 import type { QuizAnswer } from './useQuiz';
 
 interface AnswerCellProps {

@@ -3,10 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { G, Path } from 'react-native-svg';
 
 import { colors, palettes } from '../../../constants/theme';
-import { getInkPath } from '../../domain/glyph/glyphPaths';
-import { getInkColor } from '../../domain/glyph/InkGlyph';
+import { GlyphThumbnail, ThumbnailInk } from '../../domain/glyph/GlyphThumbnail';
 import { VERDICT_MARKS } from '../../domain/verdict/VerdictMark';
-import { GlyphThumbnail, ThumbnailStroke } from '../../domain/writing/GlyphThumbnail';
 import { GlyphText } from '../../ui/GlyphText';
 import type { QuizAnswer } from './useQuiz';
 
@@ -37,13 +35,7 @@ export function MarkedCharacter({
     <View>
       <GlyphThumbnail size={size}>
         <G transform={INK_TRANSFORM}>
-          {answer.strokes.map((stroke, index) => (
-            <ThumbnailStroke
-              key={index}
-              outline={getInkPath(stroke)}
-              color={getInkColor(index + 1, errors)}
-            />
-          ))}
+          <ThumbnailInk strokes={answer.strokes} errors={errors} />
         </G>
         <Path
           d={path}

@@ -7,6 +7,7 @@ import { palettes, spacing } from '../../../constants/theme';
 import { useAppContext } from '../../../hooks/AppProvider';
 import { useWritingSession } from '../../../hooks/useWritingSession';
 import type { Kanji } from '../../../types/kanji';
+import { CoachingCard } from '../../domain/coaching/CoachingCard';
 import { VerdictCard } from '../../domain/verdict/VerdictCard';
 import { Slot } from '../../domain/writing/Slot';
 import { WordPrompt } from '../../domain/writing/WordPrompt';
@@ -15,7 +16,6 @@ import { WritingFrame } from '../../domain/writing/WritingFrame';
 import { WritingSquare } from '../../domain/writing/WritingSquare';
 import { Card } from '../../ui/Card';
 import { FlowerCelebration } from '../flower/FlowerCelebration';
-import { CoachingCard } from '../practice/CoachingCard';
 import type { QuizAnswer } from './useQuiz';
 
 interface QuestionViewProps {

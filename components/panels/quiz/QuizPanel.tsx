@@ -1,10 +1,9 @@
-import { router, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { quizStrings } from '../../../constants/strings/quiz';
-import { shellStrings } from '../../../constants/strings/shell';
 import { palettes } from '../../../constants/theme';
-import { Button } from '../../ui/Button';
+import { BackToListButton } from '../../ui/BackToListButton';
 import { EmptyState } from '../../ui/EmptyState';
 import { StackScreen } from '../../ui/StackScreen';
 import { QuestionView } from './QuestionView';
@@ -20,13 +19,7 @@ function EmptyQuiz(): ReactElement {
       message={quizStrings.emptyMessage}
       palette={palettes.purple}
     >
-      <Button
-        label={shellStrings.backToList}
-        icon="grid"
-        size="large"
-        palette={palettes.purple}
-        onPress={() => router.dismissTo('/')}
-      />
+      <BackToListButton palette={palettes.purple} />
     </EmptyState>
   );
 }

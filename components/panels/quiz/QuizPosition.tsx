@@ -5,7 +5,7 @@ import { quizStrings } from '../../../constants/strings/quiz';
 import { colors, palettes, radii } from '../../../constants/theme';
 import { useLayoutMode } from '../../../hooks/useLayoutMode';
 import { ResultIcon } from '../../domain/ResultIcon';
-import { AppText } from '../../ui/AppText';
+import { DiscNumber } from '../../ui/DiscNumber';
 import type { QuizAnswer } from './useQuiz';
 
 interface QuizPositionProps {
@@ -33,15 +33,12 @@ export function QuizPosition({ answers, questionCount }: QuizPositionProps): Rea
       ))}
       {Array.from({ length: questionCount - answers.length }, (_, offset) => (
         <View key={offset} style={[discStyle, offset === 0 && styles.currentDisc]}>
-          <AppText
+          <DiscNumber
             size={isNarrow ? 'caption' : 'body'}
-            font="bold"
             color={offset === 0 ? colors.textOnAccent : colors.textMuted}
-            allowFontScaling={false}
-            style={styles.digit}
           >
             {answers.length + offset + 1}
-          </AppText>
+          </DiscNumber>
         </View>
       ))}
     </View>
@@ -57,6 +54,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   currentDisc: { backgroundColor: palettes.purple.accent },
-  // Digits sit below the middle of this font's line box.
-  digit: { marginBottom: 2 },
 });

@@ -1,18 +1,17 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { quizStrings } from '../../../constants/strings/quiz';
-import { shellStrings } from '../../../constants/strings/shell';
 import { durationsMs, palettes, radii, shadows, spacing } from '../../../constants/theme';
 import { useDismissToPractice } from '../../../hooks/useDismissToPractice';
 import { useHasElapsed } from '../../../hooks/useHasElapsed';
 import { useLayoutMode } from '../../../hooks/useLayoutMode';
+import { getSheetLayout } from '../../../lib/layout/sheetLayout';
+import { BackToListButton } from '../../ui/BackToListButton';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { AnswerCell } from './AnswerCell';
 import { SheetHeader } from './SheetHeader';
-import { getSheetLayout } from './sheetLayout';
 import type { QuizAnswer } from './useQuiz';
 
 interface ResultSheetProps {
@@ -62,14 +61,7 @@ export function ResultSheet({ answers, onRestart }: ResultSheetProps): ReactElem
           onPress={onRestart}
           style={styles.button}
         />
-        <Button
-          label={shellStrings.backToList}
-          icon="grid"
-          size={buttonSize}
-          palette={palettes.purple}
-          onPress={() => router.dismissTo('/')}
-          style={styles.button}
-        />
+        <BackToListButton size={buttonSize} palette={palettes.purple} style={styles.button} />
       </View>
     </View>
   );

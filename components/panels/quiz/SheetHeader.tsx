@@ -16,7 +16,7 @@ interface SheetHeaderProps {
 }
 
 const MAX_POINTS = 100;
-const PEN_COLOR = palettes.brand.accent;
+const MARK_COLOR = palettes.brand.accent;
 const DOUBLE_UNDERLINE_PATH = 'M2 4Q50 0.5 98 2.5M12 10Q55 6.5 92 8.5';
 
 function getComment(passCount: number, questionCount: number): string {
@@ -42,7 +42,7 @@ export function SheetHeader({
           size={isCompact ? 'subtitle' : 'heading'}
           isHeading
         />
-        <AppText size={isCompact ? 'small' : 'subtitle'} color={PEN_COLOR}>
+        <AppText size={isCompact ? 'small' : 'subtitle'} color={MARK_COLOR}>
           {getComment(passCount, questionCount)}
         </AppText>
       </View>
@@ -54,10 +54,10 @@ export function SheetHeader({
         style={styles.score}
       >
         <View style={styles.points}>
-          <GlyphText fontSize={scoreSize} color={PEN_COLOR}>
+          <GlyphText fontSize={scoreSize} color={MARK_COLOR}>
             {points}
           </GlyphText>
-          <GlyphText fontSize={scoreSize * 0.36} color={PEN_COLOR}>
+          <GlyphText fontSize={scoreSize * 0.36} color={MARK_COLOR}>
             {quizStrings.pointsUnit}
           </GlyphText>
         </View>
@@ -65,7 +65,7 @@ export function SheetHeader({
           <Path
             d={DOUBLE_UNDERLINE_PATH}
             fill="none"
-            stroke={PEN_COLOR}
+            stroke={MARK_COLOR}
             strokeWidth={2.4}
             strokeLinecap="round"
           />

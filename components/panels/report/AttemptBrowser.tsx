@@ -2,7 +2,8 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../constants/theme';
-import { type LayoutMode, useLayoutMode } from '../../../hooks/useLayoutMode';
+import { useLayoutMode } from '../../../hooks/useLayoutMode';
+import type { LayoutMode } from '../../../types/layout';
 import type { Step } from '../../../types/practice';
 import type { Attempt } from '../../../types/progress';
 import { CorrectOrderCard } from './CorrectOrderCard';

@@ -6,9 +6,9 @@ import { GRID_SIZE } from '../../../constants/grid';
 import { reportStrings } from '../../../constants/strings/report';
 import { colors, practicePalettes, radii, spacing } from '../../../constants/theme';
 import { useHasElapsed } from '../../../hooks/useHasElapsed';
-import { INK_WIDTH } from '../../../lib/ink/inkOutline';
+import type { Rect } from '../../../lib/layout/rect';
 import type { Attempt } from '../../../types/progress';
-import { getInkColor } from '../../domain/glyph/InkGlyph';
+import { getInkColor, INK_LINE_PAINT } from '../../domain/glyph/InkGlyph';
 import { ResultIcon } from '../../domain/ResultIcon';
 import { formatLabel } from '../../ui/CaptionedLabel';
 import { PressableSurface } from '../../ui/PressableSurface';
@@ -24,19 +24,12 @@ export interface AttemptThumbnailsProps {
   onSelect: (attempt: Attempt) => void;
 }
 
-interface CellFrame {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
-}
-
 const MAX_CELL_WIDTH = 88;
 const CELL_GAP = spacing.sm;
 /** Room under the character for its ○ or ×. */
 const RESULT_HEIGHT = 18;
 
-function getCellFrame(index: number, gridWidth: number): CellFrame {
+function getCellRect(index: number, gridWidth: number): Rect {
   const columnCount = Math.ceil((gridWidth + CELL_GAP) / (MAX_CELL_WIDTH + CELL_GAP));
   const width = (gridWidth + CELL_GAP) / columnCount - CELL_GAP;
   const height = width + RESULT_HEIGHT;
@@ -56,7 +49,7 @@ const ThumbnailCanvas = memo(function ThumbnailCanvas({
   return (
     <Canvas style={styles.canvas}>
       {attempts.map(({ id, strokes, errors }, attemptIndex) => {
-        const { left, top, width: cellWidth } = getCellFrame(attemptIndex, width);
+        const { left, top, width: cellWidth } = getCellRect(attemptIndex, width);
         return (
           <Group
             key={id}
@@ -65,10 +58,7 @@ const ThumbnailCanvas = memo(function ThumbnailCanvas({
               { translateY: top },
               { scale: cellWidth / GRID_SIZE },
             ]}
-            style="stroke"
-            strokeWidth={INK_WIDTH}
-            strokeCap="round"
-            strokeJoin="round"
+            {...INK_LINE_PAINT}
           >
             {strokes.map((stroke, index) => (
               <Path
@@ -93,9 +83,9 @@ export function AttemptThumbnails({
   onSelect,
 }: AttemptThumbnailsProps): ReactElement {
   const isCanvasMounted = useHasElapsed(attempts, drawDelayMs);
-  const lastFrame = getCellFrame(attempts.length - 1, width);
+  const lastRect = getCellRect(attempts.length - 1, width);
   return (
-    <View style={{ width, height: lastFrame.top + lastFrame.height }}>
+    <View style={{ width, height: lastRect.top + lastRect.height }}>
       {attempts.map((attempt, index) => {
         const { id, step, result } = attempt;
         const name = reportStrings.formatAttemptName(step, index + 1);
@@ -109,7 +99,7 @@ export function AttemptThumbnails({
             onPress={() => onSelect(attempt)}
             style={[
               styles.cell,
-              getCellFrame(index, width),
+              getCellRect(index, width),
               isSelected && { borderWidth: 2, borderColor: accent, backgroundColor: tint },
             ]}
           >

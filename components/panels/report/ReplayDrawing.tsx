@@ -1,6 +1,6 @@
 import { Group } from '@shopify/react-native-skia';
 import { type ReactElement, useEffect } from 'react';
-import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { GRID_SIZE } from '../../../constants/grid';
 import { colors, palettes } from '../../../constants/theme';
@@ -12,6 +12,7 @@ import { AnimatedStroke } from '../../domain/glyph/AnimatedStroke';
 import { GridGuides } from '../../domain/glyph/GridGuides';
 import { getInkColor } from '../../domain/glyph/InkGlyph';
 import { ModelGlyph } from '../../domain/glyph/ModelGlyph';
+import { getRealTimeConfig } from '../../ui/getRealTimeConfig';
 import { ReplayedStroke } from './ReplayedStroke';
 
 interface ReplayDrawingProps {
@@ -34,13 +35,7 @@ export function ReplayDrawing({ attempt, modelOffsetX }: ReplayDrawingProps): Re
   const elapsedMs = useSharedValue(0);
 
   useEffect(() => {
-    // The movement is the content, so the replay ignores the reduced-motion setting.
-    const config = {
-      duration: durationMs,
-      easing: Easing.linear,
-      reduceMotion: ReduceMotion.Never,
-    };
-    elapsedMs.set(withTiming(durationMs, config));
+    elapsedMs.set(withTiming(durationMs, getRealTimeConfig(durationMs)));
   }, [durationMs, elapsedMs]);
 
   return (

@@ -2,10 +2,10 @@ import { Path, Skia } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 
-import { INK_WIDTH } from '../../../lib/ink/inkOutline';
 import type { TimeRange } from '../../../lib/progress/replayTimeline';
 import type { InkStroke } from '../../../types/ink';
 import { getInkPath } from '../../domain/glyph/glyphPaths';
+import { INK_LINE_PAINT } from '../../domain/glyph/InkGlyph';
 
 interface ReplayedStrokeProps {
   stroke: InkStroke;
@@ -34,14 +34,7 @@ export function ReplayedStroke({
 
   return (
     <>
-      <Path
-        path={line}
-        style="stroke"
-        strokeWidth={INK_WIDTH}
-        strokeCap="round"
-        strokeJoin="round"
-        color={color}
-      />
+      <Path path={line} {...INK_LINE_PAINT} color={color} />
       <Path path={getInkPath(stroke)} color={color} opacity={outlineOpacity} />
     </>
   );

@@ -14,7 +14,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { DifficultKanjiCard } from './DifficultKanjiCard';
 import { KanjiFilterBar, type ReportFilter } from './KanjiFilterBar';
 import { MistakeChart } from './MistakeChart';
-import { SummaryCards } from './SummaryCards';
+import { ProgressTotals } from './ProgressTotals';
 
 const CELL_GAP = spacing.md;
 /** In points, the gap included. */
@@ -57,7 +57,7 @@ export function ReportOverview(): ReactElement {
         <View style={styles.header}>
           <View style={[styles.charts, !isNarrow && styles.wideCharts]}>
             <View style={!isNarrow && styles.column}>
-              <SummaryCards progress={progress} />
+              <ProgressTotals progress={progress} />
             </View>
             <View style={!isNarrow && styles.column}>
               <MistakeChart progress={progress} />

@@ -1,12 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { reportStrings } from '../../../constants/strings/report';
-import { shellStrings } from '../../../constants/strings/shell';
 import { palettes } from '../../../constants/theme';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { listProgressRecords } from '../../../lib/progress/progressRules';
-import { Button } from '../../ui/Button';
+import { BackToListButton } from '../../ui/BackToListButton';
 import { EmptyState } from '../../ui/EmptyState';
 import { StackScreen } from '../../ui/StackScreen';
 import { ReportOverview } from './ReportOverview';
@@ -24,13 +22,7 @@ export function ReportPanel(): ReactElement {
           message={reportStrings.emptyMessage}
           palette={palettes.blue}
         >
-          <Button
-            label={shellStrings.backToList}
-            icon="grid"
-            size="large"
-            palette={palettes.blue}
-            onPress={() => router.dismissTo('/')}
-          />
+          <BackToListButton palette={palettes.blue} />
         </EmptyState>
       )}
     </StackScreen>

@@ -1,7 +1,7 @@
-import { spacing } from '../../../constants/theme';
-import type { LayoutMode } from '../../../hooks/useLayoutMode';
-import type { Size } from '../../../lib/layout/rect';
-import { MAX_QUESTION_COUNT } from '../../../lib/progress/selectQuizKanji';
+import { spacing } from '../../constants/theme';
+import type { LayoutMode } from '../../types/layout';
+import { MAX_QUESTION_COUNT } from '../progress/selectQuizKanji';
+import type { Size } from './rect';
 
 /** Lengths in points. */
 export interface SheetLayout {

@@ -1,9 +1,3 @@
-import { getDistance } from '../../lib/geometry/polyline';
-
-export function getNearestDistance(point, points) {
-  return points.reduce((nearest, other) => Math.min(nearest, getDistance(point, other)), Infinity);
-}
-
 /** Applies the non-zero winding rule, as Skia does. */
 export function isPointFilled({ x, y }, polygon) {
   let windingNumber = 0;

@@ -5,7 +5,7 @@ import { colors, radii, spacing } from '../../../constants/theme';
 import { fitFuriganaFontSize } from '../../../lib/layout/fitFuriganaFontSize';
 import type { Size } from '../../../lib/layout/rect';
 import type { Kanji } from '../../../types/kanji';
-import { FuriganaText } from '../../domain/FuriganaText';
+import { FuriganaText } from '../FuriganaText';
 
 /** `width` and `height` are the space to fill, in points. */
 interface WordCluesProps extends Size {

@@ -1,5 +1,5 @@
-import { spacing, textSizes } from '../../../constants/theme';
-import type { Size } from '../../../lib/layout/rect';
+import { spacing, textSizes } from '../../constants/theme';
+import type { Size } from './rect';
 
 /** Text sizes of a card. `minWidth` fits the longest line of its feedback box, in points. */
 const TEXT_VARIANTS = {

@@ -3,18 +3,18 @@ import { StyleSheet } from 'react-native';
 
 import { coachingStrings } from '../../../constants/strings/practice';
 import { useFontScale } from '../../../hooks/useFontScale';
-import { getStripLayout } from '../../../lib/ink/stripLayout';
 import {
   fitStrokeStrip,
   getBannerHeight,
   getCoachingLayout,
 } from '../../../lib/layout/coachingLayout';
 import type { Size } from '../../../lib/layout/rect';
-import { CoachingBanner } from '../../domain/writing/CoachingBanner';
-import { type CoachingState, getCoachingMessage } from '../../domain/writing/getCoachingMessage';
+import { getStripLayout } from '../../../lib/layout/stripLayout';
 import { CaptionedLabel } from '../../ui/CaptionedLabel';
 import { Card } from '../../ui/Card';
 import { HintLine } from '../../ui/HintLine';
+import { CoachingBanner } from './CoachingBanner';
+import { type CoachingState, getCoachingMessage } from './getCoachingMessage';
 import { getTracingMessage } from './getTracingMessage';
 import { TracingStrip } from './TracingStrip';
 import { useLatestStrokeError } from './useLatestStrokeError';

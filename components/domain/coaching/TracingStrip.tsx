@@ -2,9 +2,9 @@ import { memo, type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { practicePalettes } from '../../../constants/theme';
-import { getStripLayout, type StripConstraints } from '../../../lib/ink/stripLayout';
+import { getStripLayout, type StripConstraints } from '../../../lib/layout/stripLayout';
 import type { Kanji } from '../../../types/kanji';
-import { StrokeStrip } from '../../domain/glyph/StrokeStrip';
+import { StrokeStrip } from '../glyph/StrokeStrip';
 
 interface TracingStripProps extends StripConstraints {
   kanji: Kanji;

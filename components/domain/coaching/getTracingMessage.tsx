@@ -3,14 +3,10 @@ import { colors, palettes, practicePalettes } from '../../../constants/theme';
 import { describeError } from '../../../lib/grading/describeError';
 import type { GradingError } from '../../../types/grading';
 import type { Stroke } from '../../../types/stroke';
-import { getModelPath } from '../../domain/glyph/glyphPaths';
-import type { CoachingMessage } from '../../domain/writing/CoachingBanner';
-import type { CoachingState } from '../../domain/writing/getCoachingMessage';
-import {
-  GlyphThumbnail,
-  ThumbnailModel,
-  ThumbnailStroke,
-} from '../../domain/writing/GlyphThumbnail';
+import { getModelPath } from '../glyph/glyphPaths';
+import { GlyphThumbnail, ThumbnailModel, ThumbnailStroke } from '../glyph/GlyphThumbnail';
+import type { CoachingMessage } from './CoachingBanner';
+import type { CoachingState } from './getCoachingMessage';
 
 function createStrokePicture(
   strokes: readonly Stroke[],

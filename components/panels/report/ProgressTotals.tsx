@@ -20,7 +20,7 @@ import { CaptionedLabel, formatLabel } from '../../ui/CaptionedLabel';
 import { Card } from '../../ui/Card';
 import { ChartRow } from './ChartRow';
 
-interface SummaryCardsProps {
+interface ProgressTotalsProps {
   progress: ProgressByKanjiId;
 }
 
@@ -55,7 +55,7 @@ function Total({ label, value, suffix, color }: TotalProps): ReactElement {
 }
 
 /** Flowers, checks, and the count of kanji that passed each step. */
-export function SummaryCards({ progress }: SummaryCardsProps): ReactElement {
+export function ProgressTotals({ progress }: ProgressTotalsProps): ReactElement {
   const { width } = useLayoutMode();
   const records = listProgressRecords(progress);
   return (

@@ -1,5 +1,5 @@
-import { MAX_FONT_SCALE, MIN_TARGET_SIZE, spacing } from '../../../constants/theme';
-import type { LayoutMode } from '../../../hooks/useLayoutMode';
+import { MAX_FONT_SCALE, MIN_TARGET_SIZE, spacing } from '../../constants/theme';
+import type { LayoutMode } from '../../types/layout';
 
 /** Below this height the cards and controls move beside the tiles. */
 const MIN_STACKED_HEIGHT = 480;

@@ -6,12 +6,14 @@ import Svg, { Path } from 'react-native-svg';
 import { GRID_SIZE } from '../../../constants/grid';
 import { colors, radii } from '../../../constants/theme';
 import type { Stroke } from '../../../types/stroke';
-import { getModelPath } from '../glyph/glyphPaths';
+import { getInkPath, getModelPath } from './glyphPaths';
+import { CROSS_PATH } from './GridGuides';
+import { getInkColor, type InkGlyphProps } from './InkGlyph';
 
 interface GlyphThumbnailProps {
   /** Side of the square, in points. */
   size: number;
-  /** `ThumbnailStroke` elements. */
+  /** SVG elements in 109-box units. */
   children: ReactNode;
 }
 
@@ -25,8 +27,6 @@ interface ThumbnailStrokeProps {
   outline: SkPath;
   color: string;
 }
-
-const CROSS_PATH = `M${GRID_SIZE / 2} 0V${GRID_SIZE}M0 ${GRID_SIZE / 2}H${GRID_SIZE}`;
 
 export const ThumbnailStroke = memo(function ThumbnailStroke({
   outline,
@@ -47,6 +47,21 @@ export const ThumbnailModel = memo(function ThumbnailModel({
     </>
   );
 });
+
+/** The child's writing. */
+export function ThumbnailInk({ strokes, errors = [] }: InkGlyphProps): ReactElement {
+  return (
+    <>
+      {strokes.map((stroke, index) => (
+        <ThumbnailStroke
+          key={index}
+          outline={getInkPath(stroke)}
+          color={getInkColor(index + 1, errors)}
+        />
+      ))}
+    </>
+  );
+}
 
 /** A small static character. It is SVG, because a new Skia canvas waits for a GPU surface. */
 export function GlyphThumbnail({ size, children }: GlyphThumbnailProps): ReactElement {
