@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { ScrollView } from 'react-native';
 
 import { ListPanel } from '../../components/panels/list/ListPanel';
-import { listStrings } from '../../constants/strings/list';
+import { listStrings } from '../../constants/strings';
 import { createDemoStorage } from '../../dev/demo/createDemoStorage';
 import { createMemoryStorage } from '../../dev/storage/memoryStorage';
 import { useAppContext } from '../../hooks/AppProvider';

@@ -1,4 +1,4 @@
-import { coachingStrings } from '../../constants/strings/practice';
+import { coachingStrings } from '../../constants/strings';
 import { getBannerLayout } from '../../lib/layout/bannerLayout';
 import { getVerdictCardLayout } from '../../lib/layout/verdictCardLayout';
 

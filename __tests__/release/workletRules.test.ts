@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { listSourceFiles } from '../../scripts/listSourceFiles';
+import { listSourceFiles } from '../../scripts/release/listSourceFiles';
 import { findWorkletViolations } from '../../scripts/release/workletRules';
 
 const HELPERS_SOURCE = `

@@ -1,5 +1,5 @@
 import { findLicenceParagraphs } from '../../components/panels/about/licenceCatalogue';
-import { aboutStrings } from '../../constants/strings/about';
+import { aboutStrings } from '../../constants/strings';
 import { dependencies } from '../../package.json';
 
 const lacksLicence = (name: string) => findLicenceParagraphs(name) === undefined;

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listStrings } from '../../constants/strings/list';
+import { listStrings } from '../../constants/strings';
 import { colors, palettes, practicePalettes, radii, shadows, spacing } from '../../constants/theme';
 import { useAppStore } from '../../hooks/useAppStore';
 import { isStepPassed } from '../../lib/progress/progressRules';

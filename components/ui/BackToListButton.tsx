@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { shellStrings } from '../../constants/strings/shell';
+import { shellStrings } from '../../constants/strings';
 import { Button, type ButtonProps } from './Button';
 
 type BackToListButtonProps = Pick<ButtonProps, 'palette' | 'size' | 'style'>;

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { shellStrings } from '../../constants/strings/shell';
+import { shellStrings } from '../../constants/strings';
 import { colors, spacing } from '../../constants/theme';
 import { useLayoutMode } from '../../hooks/useLayoutMode';
 import type { Label } from '../../types/label';

@@ -1,4 +1,4 @@
-import { errorAdvice } from '../../constants/strings/errors';
+import { errorAdvice } from '../../constants/strings';
 import type { GradingError } from '../../types/grading';
 
 /** Returns a short Japanese sentence that tells the child what to do. */

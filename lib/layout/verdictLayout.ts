@@ -1,5 +1,5 @@
 import { GRID_SIZE } from '../../constants/grid';
-import { errorKindLabels } from '../../constants/strings/errors';
+import { errorKindLabels } from '../../constants/strings';
 import { MIN_TARGET_SIZE, spacing, textSizes } from '../../constants/theme';
 import type { Point } from '../../types/geometry';
 import type { ErrorKind, GradingError, Verdict } from '../../types/grading';

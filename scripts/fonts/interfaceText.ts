@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import {
   createSourceFile,
   isJsxText,
@@ -8,19 +9,14 @@ import {
   ScriptTarget,
 } from 'typescript';
 
-import { listSourceFiles } from '../listSourceFiles';
+import { PROJECT_ROOT } from '../projectPaths';
 
-/** `constants` holds the strings; `components` adds separators such as ・. */
-const SOURCE_DIRECTORIES = ['constants', 'components'];
+const STRINGS_PATH = path.join(PROJECT_ROOT, 'constants/strings.ts');
 
 /** Returns the text of every string literal that the interface can display, without comments. */
 export function readInterfaceText(): string {
-  return SOURCE_DIRECTORIES.flatMap(listSourceFiles)
-    .map((filePath) =>
-      createSourceFile(filePath, readFileSync(filePath, 'utf8'), ScriptTarget.Latest),
-    )
-    .map(getLiteralText)
-    .join('');
+  const source = readFileSync(STRINGS_PATH, 'utf8');
+  return getLiteralText(createSourceFile(STRINGS_PATH, source, ScriptTarget.Latest));
 }
 
 function getLiteralText(node: Node): string {

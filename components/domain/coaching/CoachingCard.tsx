@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { coachingStrings } from '../../../constants/strings/practice';
+import { coachingStrings } from '../../../constants/strings';
 import { useFontScale } from '../../../hooks/useFontScale';
 import {
   fitStrokeStrip,

@@ -1,4 +1,4 @@
-import { coachingStrings } from '../../../constants/strings/practice';
+import { coachingStrings } from '../../../constants/strings';
 import { palettes, practicePalettes } from '../../../constants/theme';
 import type { WritingSession } from '../../../hooks/useWritingSession';
 import type { CoachingMessage } from './CoachingBanner';

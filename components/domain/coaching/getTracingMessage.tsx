@@ -1,4 +1,4 @@
-import { coachingStrings } from '../../../constants/strings/practice';
+import { coachingStrings } from '../../../constants/strings';
 import { colors, palettes, practicePalettes } from '../../../constants/theme';
 import { describeError } from '../../../lib/grading/describeError';
 import type { GradingError } from '../../../types/grading';

@@ -3,7 +3,7 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GRID_SIZE } from '../../../constants/grid';
-import { knowledgeStrings } from '../../../constants/strings/knowledge';
+import { knowledgeStrings } from '../../../constants/strings';
 import { colors, radii, spacing } from '../../../constants/theme';
 import {
   getStripLayout,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { errorKindLabels } from '../../../constants/strings/errors';
+import { errorKindLabels } from '../../../constants/strings';
 import { colors, palettes, radii, shadows, spacing, textSizes } from '../../../constants/theme';
 import type { Bubble } from '../../../lib/layout/verdictLayout';
 import { FittedText } from '../../ui/FittedText';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { verdictStrings } from '../../../constants/strings/practice';
+import { verdictStrings } from '../../../constants/strings';
 import { colors, spacing } from '../../../constants/theme';
 import type { WritingSession } from '../../../hooks/useWritingSession';
 import type { Size } from '../../../lib/layout/rect';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { verdictStrings } from '../../../constants/strings/practice';
+import { verdictStrings } from '../../../constants/strings';
 import { palettes, radii, spacing } from '../../../constants/theme';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { AppText } from '../../ui/AppText';

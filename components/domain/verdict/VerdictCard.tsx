@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { verdictStrings } from '../../../constants/strings/practice';
+import { verdictStrings } from '../../../constants/strings';
 import type { WritingSession } from '../../../hooks/useWritingSession';
 import type { Size } from '../../../lib/layout/rect';
 import type { Verdict } from '../../../types/grading';

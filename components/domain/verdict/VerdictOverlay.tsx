@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { verdictStrings } from '../../../constants/strings/practice';
+import { verdictStrings } from '../../../constants/strings';
 import type { WritingState } from '../../../lib/ink/writingSession';
 import type { VerdictLayout } from '../../../lib/layout/verdictLayout';
 import type { GradingError, Verdict } from '../../../types/grading';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { verdictStrings } from '../../../constants/strings/practice';
+import { verdictStrings } from '../../../constants/strings';
 import { colors, MIN_TARGET_SIZE, palettes, radii, spacing } from '../../../constants/theme';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';

@@ -1,5 +1,4 @@
-import { errorKindLabels } from '../../../constants/strings/errors';
-import { verdictStrings } from '../../../constants/strings/practice';
+import { errorKindLabels, verdictStrings } from '../../../constants/strings';
 import { palettes } from '../../../constants/theme';
 import type { WritingSession } from '../../../hooks/useWritingSession';
 import { describeError } from '../../../lib/grading/describeError';

@@ -1,5 +1,4 @@
-import { errorKindLabels } from '../../../constants/strings/errors';
-import { verdictStrings } from '../../../constants/strings/practice';
+import { errorKindLabels, verdictStrings } from '../../../constants/strings';
 import type { GradingError, Verdict } from '../../../types/grading';
 import { formatLabel } from '../../ui/CaptionedLabel';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { practiceStrings } from '../../../constants/strings/practice';
+import { practiceStrings } from '../../../constants/strings';
 import { fitFuriganaFontSize } from '../../../lib/layout/fitFuriganaFontSize';
 import type { Size } from '../../../lib/layout/rect';
 import type { Kanji } from '../../../types/kanji';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { practiceStrings } from '../../../constants/strings/practice';
+import { practiceStrings } from '../../../constants/strings';
 import { MIN_TARGET_SIZE, practicePalettes } from '../../../constants/theme';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { useHasElapsed } from '../../../hooks/useHasElapsed';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { practiceStrings } from '../../../constants/strings/practice';
+import { practiceStrings } from '../../../constants/strings';
 import { colors, radii, shadows } from '../../../constants/theme';
 import {
   type StrokeCallbacks,

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import appConfig from '../../../app.json';
-import { aboutStrings } from '../../../constants/strings/about';
-import { shellStrings } from '../../../constants/strings/shell';
+import { aboutStrings, shellStrings } from '../../../constants/strings';
 import { colors, palettes, spacing } from '../../../constants/theme';
 import { FlowerMark } from '../../domain/FlowerMark';
 import { AppText } from '../../ui/AppText';

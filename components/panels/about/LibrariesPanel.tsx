@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { aboutStrings } from '../../../constants/strings/about';
+import { aboutStrings } from '../../../constants/strings';
 import { colors } from '../../../constants/theme';
 import { StackScreen } from '../../ui/StackScreen';
 import { CardList } from './CardList';

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { aboutStrings } from '../../../constants/strings/about';
+import { aboutStrings } from '../../../constants/strings';
 import { spacing } from '../../../constants/theme';
 import { AppText } from '../../ui/AppText';
 import { StackScreen } from '../../ui/StackScreen';

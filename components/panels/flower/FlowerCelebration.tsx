@@ -3,7 +3,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { Easing, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { shellStrings } from '../../../constants/strings/shell';
+import { shellStrings } from '../../../constants/strings';
 import { palettes, spacing } from '../../../constants/theme';
 import { useAppContext } from '../../../hooks/AppProvider';
 import { useAppStore } from '../../../hooks/useAppStore';

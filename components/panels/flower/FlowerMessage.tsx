@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { flowerStrings } from '../../../constants/strings/flower';
+import { flowerStrings } from '../../../constants/strings';
 import { colors, palettes, radii, spacing } from '../../../constants/theme';
 import { useLayoutMode } from '../../../hooks/useLayoutMode';
 import { ALL_KANJI } from '../../../lib/kanji/kanjiData';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { howToWriteStrings } from '../../../constants/strings/howToWrite';
-import { coachingStrings } from '../../../constants/strings/practice';
+import { coachingStrings, howToWriteStrings } from '../../../constants/strings';
 import {
   colors,
   type Palette,

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { howToWriteStrings } from '../../../constants/strings/howToWrite';
-import { coachingStrings } from '../../../constants/strings/practice';
+import { coachingStrings, howToWriteStrings } from '../../../constants/strings';
 import { colors } from '../../../constants/theme';
 import { useAppContext } from '../../../hooks/AppProvider';
 import { useAppStore } from '../../../hooks/useAppStore';

@@ -2,8 +2,7 @@ import { router, Stack } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { howToWriteStrings } from '../../../constants/strings/howToWrite';
-import { settingsStrings } from '../../../constants/strings/settings';
+import { howToWriteStrings, settingsStrings } from '../../../constants/strings';
 import { MIN_TARGET_SIZE, palettes, spacing } from '../../../constants/theme';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { useLayoutMode } from '../../../hooks/useLayoutMode';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { knowledgeStrings } from '../../../constants/strings/knowledge';
+import { knowledgeStrings } from '../../../constants/strings';
 import { spacing } from '../../../constants/theme';
 import type { Kanji, ReadingDetail } from '../../../types/kanji';
 import type { Label } from '../../../types/label';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { knowledgeStrings } from '../../../constants/strings/knowledge';
+import { knowledgeStrings } from '../../../constants/strings';
 import { spacing } from '../../../constants/theme';
 import { Card } from '../../ui/Card';
 import { HintLine } from '../../ui/HintLine';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { knowledgeStrings } from '../../../constants/strings/knowledge';
+import { knowledgeStrings } from '../../../constants/strings';
 import { palettes } from '../../../constants/theme';
 import type { KnowledgeLayout } from '../../../lib/layout/knowledgeLayout';
 import type { Kanji } from '../../../types/kanji';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { knowledgeStrings } from '../../../constants/strings/knowledge';
+import { knowledgeStrings } from '../../../constants/strings';
 import { colors } from '../../../constants/theme';
 import { AppText } from '../../ui/AppText';
 

@@ -1,7 +1,7 @@
 import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { knowledgeStrings } from '../../../constants/strings/knowledge';
+import { knowledgeStrings } from '../../../constants/strings';
 import { colors, palettes, spacing } from '../../../constants/theme';
 import type { Kanji, KanjiComponent } from '../../../types/kanji';
 import type { Stroke } from '../../../types/stroke';

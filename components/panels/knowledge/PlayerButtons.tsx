@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { knowledgeStrings } from '../../../constants/strings/knowledge';
+import { knowledgeStrings } from '../../../constants/strings';
 import { spacing } from '../../../constants/theme';
 import { BUTTON_ROW_HEIGHT } from '../../../lib/layout/knowledgeLayout';
 import { Button } from '../../ui/Button';

@@ -1,8 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { knowledgeStrings } from '../../../constants/strings/knowledge';
-import { coachingStrings } from '../../../constants/strings/practice';
+import { coachingStrings, knowledgeStrings } from '../../../constants/strings';
 import { colors, palettes, radii, shadows, spacing } from '../../../constants/theme';
 import type { Kanji } from '../../../types/kanji';
 import type { Stroke } from '../../../types/stroke';

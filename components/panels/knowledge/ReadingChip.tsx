@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { knowledgeStrings } from '../../../constants/strings/knowledge';
+import { knowledgeStrings } from '../../../constants/strings';
 import { colors, palettes, practicePalettes, radii, spacing } from '../../../constants/theme';
 import type { ReadingDetail } from '../../../types/kanji';
 import { AppText } from '../../ui/AppText';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { knowledgeStrings } from '../../../constants/strings/knowledge';
+import { knowledgeStrings } from '../../../constants/strings';
 import { colors, radii, spacing } from '../../../constants/theme';
 import { fitFuriganaFontSize } from '../../../lib/layout/fitFuriganaFontSize';
 import type { Usage } from '../../../types/kanji';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listStrings } from '../../../constants/strings/list';
+import { listStrings } from '../../../constants/strings';
 import { colors, palettes, spacing } from '../../../constants/theme';
 import { FlowerMark } from '../../domain/FlowerMark';
 import { AppText } from '../../ui/AppText';

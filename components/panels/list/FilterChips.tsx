@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listStrings } from '../../../constants/strings/list';
+import { listStrings } from '../../../constants/strings';
 import { colors, MIN_TARGET_SIZE, radii, spacing } from '../../../constants/theme';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { filterKanji, KANJI_FILTERS } from '../../../lib/kanji/filterKanji';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Bar } from 'react-native-progress';
 
-import { listStrings } from '../../../constants/strings/list';
+import { listStrings } from '../../../constants/strings';
 import { colors, palettes, radii, spacing } from '../../../constants/theme';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { ALL_KANJI } from '../../../lib/kanji/kanjiData';

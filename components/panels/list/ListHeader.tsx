@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listStrings } from '../../../constants/strings/list';
+import { listStrings } from '../../../constants/strings';
 import { spacing } from '../../../constants/theme';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useLayoutMode } from '../../../hooks/useLayoutMode';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listStrings } from '../../../constants/strings/list';
+import { listStrings } from '../../../constants/strings';
 import { palettes, radii, spacing } from '../../../constants/theme';
 import type { Kanji } from '../../../types/kanji';
 import { AppText } from '../../ui/AppText';
@@ -26,7 +26,8 @@ interface RadicalHeaderProps {
 export function RadicalHeader({ kanjiList, width }: RadicalHeaderProps): ReactElement {
   const { radical, radicalStrokes } = kanjiList[0];
   const strokesText = listStrings.formatRadicalStrokes(radicalStrokes);
-  const names = [...new Set(kanjiList.map((kanji) => kanji.radicalName))].sort().join('・');
+  const distinctNames = new Set(kanjiList.map((kanji) => kanji.radicalName));
+  const names = [...distinctNames].sort().join(listStrings.radicalNameSeparator);
   const widthBesideRadical = width - 2 * PADDING - RADICAL_SIZES.beside - GAP;
   const isStacked = width < MIN_ROW_WIDTH || widthBesideRadical < NAME_SIZES.min * names.length;
   const nameWidth = isStacked ? width - GAP : widthBesideRadical;

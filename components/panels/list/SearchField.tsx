@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useRef } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
-import { listStrings } from '../../../constants/strings/list';
+import { listStrings } from '../../../constants/strings';
 import {
   colors,
   fontFamilies,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listStrings } from '../../../constants/strings/list';
+import { listStrings } from '../../../constants/strings';
 import { colors, spacing } from '../../../constants/theme';
 import { AppText } from '../../ui/AppText';
 import type { HeaderItem } from './gridItems';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listStrings } from '../../../constants/strings/list';
+import { listStrings } from '../../../constants/strings';
 import { palettes } from '../../../constants/theme';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useSortedKanji } from '../../../hooks/useSortedKanji';

@@ -1,4 +1,4 @@
-import { listStrings } from '../../../constants/strings/list';
+import { listStrings } from '../../../constants/strings';
 import { findKanjiOutsideGrade } from '../../../lib/kanji/searchKanji';
 
 const MAX_NAMED_KANJI_COUNT = 5;

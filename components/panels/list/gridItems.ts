@@ -1,4 +1,4 @@
-import { listStrings } from '../../../constants/strings/list';
+import { listStrings } from '../../../constants/strings';
 import { groupByRadical, groupBySection, type KanjiGroup } from '../../../lib/kanji/groupKanji';
 import type { Kanji } from '../../../types/kanji';
 import type { SortMode } from '../../../types/settings';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { practiceStrings } from '../../../constants/strings/practice';
+import { practiceStrings } from '../../../constants/strings';
 import { MIN_TARGET_SIZE, radii, spacing } from '../../../constants/theme';
 import { useAppContext } from '../../../hooks/AppProvider';
 import { useSortedKanji } from '../../../hooks/useSortedKanji';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { practiceStrings } from '../../../constants/strings/practice';
+import { practiceStrings } from '../../../constants/strings';
 import { colors, spacing, textSizes } from '../../../constants/theme';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { selectHeaderReadings } from '../../../lib/kanji/selectHeaderReadings';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { practiceStrings } from '../../../constants/strings/practice';
+import { practiceStrings } from '../../../constants/strings';
 import { practicePalettes } from '../../../constants/theme';
 import { useAppContext } from '../../../hooks/AppProvider';
 import { useAppStore } from '../../../hooks/useAppStore';

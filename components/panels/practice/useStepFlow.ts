@@ -1,7 +1,7 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 
-import { practiceStrings, verdictStrings } from '../../../constants/strings/practice';
+import { practiceStrings, verdictStrings } from '../../../constants/strings';
 import { palettes, practicePalettes } from '../../../constants/theme';
 import { useAppContext } from '../../../hooks/AppProvider';
 import { useAppStore } from '../../../hooks/useAppStore';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { errorKindLabels } from '../../../constants/strings/errors';
-import { quizStrings } from '../../../constants/strings/quiz';
+import { errorKindLabels, quizStrings } from '../../../constants/strings';
 import { MIN_TARGET_SIZE, palettes, radii, spacing } from '../../../constants/theme';
 import { fitFuriganaFontSize } from '../../../lib/layout/fitFuriganaFontSize';
 import type { SheetLayout } from '../../../lib/layout/sheetLayout';

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { practiceStrings, verdictStrings } from '../../../constants/strings/practice';
-import { quizStrings } from '../../../constants/strings/quiz';
+import { practiceStrings, quizStrings, verdictStrings } from '../../../constants/strings';
 import { palettes, spacing } from '../../../constants/theme';
 import { useAppContext } from '../../../hooks/AppProvider';
 import { useWritingSession } from '../../../hooks/useWritingSession';

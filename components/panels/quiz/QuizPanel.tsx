@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { quizStrings } from '../../../constants/strings/quiz';
+import { quizStrings } from '../../../constants/strings';
 import { palettes } from '../../../constants/theme';
 import { BackToListButton } from '../../ui/BackToListButton';
 import { EmptyState } from '../../ui/EmptyState';

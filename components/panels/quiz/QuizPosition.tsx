@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { quizStrings } from '../../../constants/strings/quiz';
+import { quizStrings } from '../../../constants/strings';
 import { colors, palettes, radii } from '../../../constants/theme';
 import { useLayoutMode } from '../../../hooks/useLayoutMode';
 import { ResultIcon } from '../../domain/ResultIcon';

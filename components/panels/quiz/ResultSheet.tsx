@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { quizStrings } from '../../../constants/strings/quiz';
+import { quizStrings } from '../../../constants/strings';
 import { durationsMs, palettes, radii, shadows, spacing } from '../../../constants/theme';
 import { useDismissToPractice } from '../../../hooks/useDismissToPractice';
 import { useHasElapsed } from '../../../hooks/useHasElapsed';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { quizStrings } from '../../../constants/strings/quiz';
+import { quizStrings } from '../../../constants/strings';
 import { colors, palettes, spacing } from '../../../constants/theme';
 import { FlowerMark } from '../../domain/FlowerMark';
 import { AppText } from '../../ui/AppText';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { errorKindLabels } from '../../../constants/strings/errors';
-import { reportStrings } from '../../../constants/strings/report';
+import { errorKindLabels, reportStrings } from '../../../constants/strings';
 import { palettes, radii, spacing } from '../../../constants/theme';
 import { useLayoutMode } from '../../../hooks/useLayoutMode';
 import { listStrokeIndices } from '../../../lib/progress/mistakeStatistics';

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GRID_SIZE } from '../../../constants/grid';
-import { reportStrings } from '../../../constants/strings/report';
+import { reportStrings } from '../../../constants/strings';
 import { colors, practicePalettes, radii, spacing } from '../../../constants/theme';
 import { useHasElapsed } from '../../../hooks/useHasElapsed';
 import type { Rect } from '../../../lib/layout/rect';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { reportStrings } from '../../../constants/strings/report';
+import { reportStrings } from '../../../constants/strings';
 import { palettes, spacing } from '../../../constants/theme';
 import { getKanji } from '../../../lib/kanji/kanjiData';
 import { StrokeStrip } from '../../domain/glyph/StrokeStrip';

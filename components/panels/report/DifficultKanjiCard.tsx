@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { GRID_SIZE } from '../../../constants/grid';
-import { errorKindLabels } from '../../../constants/strings/errors';
-import { reportStrings } from '../../../constants/strings/report';
+import { errorKindLabels, reportStrings } from '../../../constants/strings';
 import { colors, palettes, radii, shadows, spacing } from '../../../constants/theme';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { findFrequentMistake, type FrequentMistake } from '../../../lib/progress/mistakeStatistics';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { reportStrings } from '../../../constants/strings/report';
+import { reportStrings } from '../../../constants/strings';
 import { colors, spacing } from '../../../constants/theme';
 import { useLayoutMode } from '../../../hooks/useLayoutMode';
 import type { Kanji } from '../../../types/kanji';

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { reportStrings } from '../../../constants/strings/report';
+import { reportStrings } from '../../../constants/strings';
 import { MIN_TARGET_SIZE, palettes } from '../../../constants/theme';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useDismissToPractice } from '../../../hooks/useDismissToPractice';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { errorKindLabels } from '../../../constants/strings/errors';
-import { reportStrings } from '../../../constants/strings/report';
+import { errorKindLabels, reportStrings } from '../../../constants/strings';
 import { colors, type Palette, spacing } from '../../../constants/theme';
 import { sumErrorsByKind } from '../../../lib/progress/mistakeStatistics';
 import { listProgressRecords } from '../../../lib/progress/progressRules';

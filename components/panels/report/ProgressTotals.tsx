@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { practiceStrings } from '../../../constants/strings/practice';
-import { reportStrings } from '../../../constants/strings/report';
+import { practiceStrings, reportStrings } from '../../../constants/strings';
 import { colors, palettes, practicePalettes, spacing } from '../../../constants/theme';
 import { useLayoutMode } from '../../../hooks/useLayoutMode';
 import { ALL_KANJI } from '../../../lib/kanji/kanjiData';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { reportStrings } from '../../../constants/strings/report';
-import { settingsStrings } from '../../../constants/strings/settings';
+import { reportStrings, settingsStrings } from '../../../constants/strings';
 import { colors, MIN_TARGET_SIZE, practicePalettes, spacing } from '../../../constants/theme';
 import { useLayoutMode } from '../../../hooks/useLayoutMode';
 import { ResultIcon } from '../../domain/ResultIcon';

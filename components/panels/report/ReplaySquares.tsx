@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GRID_SIZE } from '../../../constants/grid';
-import { reportStrings } from '../../../constants/strings/report';
+import { reportStrings } from '../../../constants/strings';
 import { colors, radii, spacing } from '../../../constants/theme';
 import type { Attempt } from '../../../types/progress';
 import { AppText } from '../../ui/AppText';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { reportStrings } from '../../../constants/strings/report';
+import { reportStrings } from '../../../constants/strings';
 import { palettes, spacing } from '../../../constants/theme';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useLayoutMode } from '../../../hooks/useLayoutMode';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { reportStrings } from '../../../constants/strings/report';
+import { reportStrings } from '../../../constants/strings';
 import { palettes } from '../../../constants/theme';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { listProgressRecords } from '../../../lib/progress/progressRules';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { practiceStrings } from '../../../constants/strings/practice';
-import { reportStrings } from '../../../constants/strings/report';
+import { practiceStrings, reportStrings } from '../../../constants/strings';
 import { colors, practicePalettes, spacing } from '../../../constants/theme';
 import type { Step } from '../../../types/practice';
 import { AppText } from '../../ui/AppText';

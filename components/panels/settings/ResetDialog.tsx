@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { resetStrings, settingsStrings } from '../../../constants/strings/settings';
-import { shellStrings } from '../../../constants/strings/shell';
+import { resetStrings, settingsStrings, shellStrings } from '../../../constants/strings';
 import { palettes, spacing } from '../../../constants/theme';
 import { useAppContext } from '../../../hooks/AppProvider';
 import { useAppStore } from '../../../hooks/useAppStore';

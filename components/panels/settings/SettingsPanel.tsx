@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { settingsStrings } from '../../../constants/strings/settings';
+import { settingsStrings } from '../../../constants/strings';
 import { palettes } from '../../../constants/theme';
 import { useAppContext } from '../../../hooks/AppProvider';
 import { useAppStore } from '../../../hooks/useAppStore';

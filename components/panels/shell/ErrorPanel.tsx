@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { shellStrings } from '../../../constants/strings/shell';
+import { shellStrings } from '../../../constants/strings';
 import { colors, palettes } from '../../../constants/theme';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';

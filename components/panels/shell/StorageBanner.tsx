@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { shellStrings } from '../../../constants/strings/shell';
+import { shellStrings } from '../../../constants/strings';
 import { palettes, spacing } from '../../../constants/theme';
 import { CaptionedLabel } from '../../ui/CaptionedLabel';
 import { Icon } from '../../ui/Icon';

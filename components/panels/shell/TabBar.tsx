@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
-import { shellStrings } from '../../../constants/strings/shell';
+import { shellStrings } from '../../../constants/strings';
 import { colors, palettes, spacing } from '../../../constants/theme';
 import { useLayoutMode } from '../../../hooks/useLayoutMode';
 import { FlowerMark } from '../../domain/FlowerMark';

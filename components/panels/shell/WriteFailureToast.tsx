@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { shellStrings } from '../../../constants/strings/shell';
+import { shellStrings } from '../../../constants/strings';
 import { colors, radii, shadows, spacing } from '../../../constants/theme';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { CaptionedLabel } from '../../ui/CaptionedLabel';

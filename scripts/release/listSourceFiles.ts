@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { PROJECT_ROOT } from './projectPaths';
+import { PROJECT_ROOT } from '../projectPaths';
 
 /** Returns the absolute paths of the TypeScript files under a directory of the project. */
 export function listSourceFiles(directory: string): string[] {
