@@ -32,11 +32,17 @@ export function zoomText(fontScale: number): void {
     }
     return {};
   };
-  // Glyphs can overhang their line box by a few pixels without any line being cut off.
-  const isClipped = (element: Element): boolean =>
-    element.scrollWidth > element.clientWidth || element.scrollHeight > 1.3 * element.clientHeight;
+  const isClipped = (element: Element): boolean => {
+    // `scrollWidth` is rounded, but an excess of a fraction of a pixel already shows an ellipsis.
+    const content = document.createRange();
+    content.selectNodeContents(element);
+    const excessWidth =
+      content.getBoundingClientRect().width - element.getBoundingClientRect().width;
+    // Glyphs can overhang their line box by a few pixels without any line being cut off.
+    return excessWidth > 0.02 || element.scrollHeight > 1.3 * element.clientHeight;
+  };
 
-  for (const element of document.querySelectorAll<HTMLElement>('div[dir=auto]')) {
+  for (const element of document.querySelectorAll<HTMLElement>('[dir=auto]:not(input)')) {
     const { allowFontScaling = true, adjustsFontSizeToFit } = getTextProps(element);
     let zoom = allowFontScaling ? fontScale : 1;
     element.style.zoom = String(zoom);
