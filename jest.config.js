@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Packages that are published as ES modules or JSX, and so need Babel. */
 const TRANSFORMED_PACKAGES = [
   'react-native',
@@ -26,6 +28,8 @@ function createScreenProject(platform) {
 }
 
 module.exports = {
+  // Jest's default leaves one core idle, which doubles the duration on two cores.
+  maxWorkers: Math.min(availableParallelism(), 4),
   // With a cold cache, the first screen test also waits for Babel to transform the whole app.
   testTimeout: 240_000,
   projects: [
